@@ -1,0 +1,93 @@
+import type { Database, SqlJsStatic } from 'sql.js';
+
+import type { DatabaseFiles, SqlConnection, SqlValue } from '@/services/device/types';
+
+import { assertFreeSpace, type Disk } from './disk';
+import type { KeyValueStore } from './keyValueStore';
+
+/** sql.js does not expose `sqlite3_get_autocommit`; `BEGIN` fails only inside a transaction. */
+function isInTransaction(database: Database): boolean {
+  try {
+    database.exec('BEGIN; COMMIT');
+    return false;
+  } catch {
+    return true;
+  }
+}
+
+function selectRows<Row>(database: Database, source: string, params: SqlValue[]): Row[] {
+  const statement = database.prepare(source);
+  try {
+    statement.bind(params);
+    const rows: Row[] = [];
+    while (statement.step()) rows.push(statement.getAsObject() as Row);
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
+/** `export` reopens the database, which resets `foreign_keys` and the count of changes. */
+function exportDatabase(database: Database): Uint8Array {
+  const [setting] = selectRows<{ foreign_keys: number }>(database, 'PRAGMA foreign_keys', []);
+  const bytes = database.export();
+  if (setting?.foreign_keys) database.exec('PRAGMA foreign_keys = ON');
+  return bytes;
+}
+
+function createConnection(database: Database, disk: Disk, saveCommitted: () => Promise<void>): SqlConnection {
+  let isClosed = false;
+
+  function assertOpen(): void {
+    if (isClosed) throw new Error('database connection is closed');
+  }
+
+  return {
+    async execAsync(source) {
+      assertOpen();
+      database.exec(source);
+      await saveCommitted();
+    },
+    async runAsync(source, params) {
+      assertOpen();
+      assertFreeSpace(disk);
+      database.run(source, params);
+      await saveCommitted();
+    },
+    async getAllAsync<Row>(source: string, params: SqlValue[]) {
+      assertOpen();
+      return selectRows<Row>(database, source, params);
+    },
+    async closeAsync() {
+      assertOpen();
+      isClosed = true;
+      if (isInTransaction(database)) database.exec('ROLLBACK');
+    },
+  };
+}
+
+/** A database outlives its connections. With `snapshots` it is also saved after each commit. */
+export function createSqlJsDatabases(
+  loadSqlJs: () => Promise<SqlJsStatic>,
+  disk: Disk,
+  snapshots?: KeyValueStore<Uint8Array>,
+): DatabaseFiles {
+  const databases = new Map<string, Promise<Database>>();
+
+  async function loadDatabase(name: string): Promise<Database> {
+    const sqlJs = await loadSqlJs();
+    return new sqlJs.Database(await snapshots?.get(name));
+  }
+
+  return {
+    async open(name) {
+      const loading = databases.get(name) ?? loadDatabase(name);
+      databases.set(name, loading);
+      const database = await loading;
+      return createConnection(database, disk, async () => {
+        if (snapshots && !isInTransaction(database)) await snapshots.set(name, exportDatabase(database));
+      });
+    },
+    exists: async (name) => databases.has(name) || (await snapshots?.get(name)) !== undefined,
+  };
+}
