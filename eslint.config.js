@@ -53,7 +53,7 @@ module.exports = defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       ...typescriptEslint.configs.recommended.at(-1).rules,
       '@typescript-eslint/await-thenable': 'error',

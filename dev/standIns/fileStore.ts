@@ -1,4 +1,5 @@
 import type { Clock, FileStore } from '@/services/device/types';
+import { toHexadecimal } from '@/utils/hexadecimal';
 
 import { decodeDataUri, encodeBase64, toJpegDataUri } from './dataUri';
 import { assertFreeSpace, type Disk } from './disk';
@@ -29,10 +30,8 @@ export function createFileStoreStandIn(store: KeyValueStore<FileEntry>, disk: Di
       return entry ? toJpegDataUri(entry.bytes) : null;
     },
     readBase64: async (path) => encodeBase64(await readBytes(path)),
-    async computeSha256(path) {
-      const digest = await crypto.subtle.digest('SHA-256', await readBytes(path));
-      return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
-    },
+    computeSha256: async (path) =>
+      toHexadecimal(await crypto.subtle.digest('SHA-256', await readBytes(path))),
     async appendToForm(form, fieldName, path) {
       form.append(fieldName, new Blob([await readBytes(path)], { type: 'image/jpeg' }), 'photo.jpg');
     },

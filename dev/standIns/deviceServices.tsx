@@ -1,0 +1,56 @@
+import { Text, TextInput } from 'react-native';
+
+import type { DatePickerProps, DeviceServices, HtmlPreviewProps } from '@/services/device/types';
+
+import { createCoreStandIns, type CoreStandIns, type StandInOptions } from './coreServices';
+import { createScannerStandIn } from './createScannerStandIn';
+import { createDeviceRecords, createDeviceSettings, type DeviceSettings } from './deviceState';
+import { createRecordingServices, type DeviceControls } from './recordingServices';
+
+/** A plain grey JPEG of 16 × 12 pixels, which the picker returns for every pick. */
+export const PICKED_PHOTO_URI =
+  'data:image/jpeg;base64,/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDABsSFBcUERsXFhceHBsgKEIrKCUlKFE6PTBCYFVlZF9VXVtqeJmBanGQc1tdhbWGkJ6jq62rZ4C8ybqmx5moq6T/2wBDARweHigjKE4rK06kbl1upKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKT/wAARCAAMABADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAP/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAv/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/ALgGD//Z';
+
+export type DeviceStandIns = CoreStandIns & DeviceServices & { device: DeviceControls };
+
+/** `fireEvent.changeText` with a `YYYY-MM-DD` date picks it and closes the picker. */
+function DatePicker({ value, accessibilityLabel, onChange, onClose }: DatePickerProps) {
+  function pickDate(date: string): void {
+    onChange(date);
+    onClose();
+  }
+  return (
+    <TextInput
+      testID="date-picker"
+      accessibilityLabel={accessibilityLabel}
+      value={value}
+      onChangeText={pickDate}
+    />
+  );
+}
+
+function HtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps) {
+  return <Text accessibilityLabel={accessibilityLabel}>{html}</Text>;
+}
+
+/** One phone for screen tests in Jest. `device` sets permissions and connectivity, and reads the records. */
+export function createDeviceStandIns(
+  options: StandInOptions & { settings?: Partial<DeviceSettings> },
+): DeviceStandIns {
+  const core = createCoreStandIns(options);
+  const settings = createDeviceSettings(options.settings);
+  const { services, device } = createRecordingServices({
+    server: core.server,
+    clock: core.clock,
+    settings,
+    records: createDeviceRecords(),
+    choosePhotos: async () => [PICKED_PHOTO_URI],
+  });
+  return {
+    ...core,
+    ...services,
+    imageEncoder: { encodeJpeg: async (sourceUri) => sourceUri },
+    views: { DatePicker, HtmlPreview, QrScanner: createScannerStandIn(settings) },
+    device,
+  };
+}
