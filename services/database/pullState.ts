@@ -1,0 +1,17 @@
+import type { Transaction } from './database';
+import { readValue, writeValue } from './keyValueTables';
+
+export interface PullState {
+  epoch: string;
+  cursor: string;
+  serverTime: string;
+}
+
+/** Resolves to null before the first pull. */
+export function readPullState(transaction: Transaction): Promise<PullState | null> {
+  return readValue<PullState>(transaction, 'settings', 'pull_state');
+}
+
+export function writePullState(transaction: Transaction, state: PullState): Promise<void> {
+  return writeValue(transaction, 'settings', 'pull_state', state);
+}
