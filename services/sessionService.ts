@@ -9,6 +9,7 @@ import { createDatabase } from './database/database';
 import { rebuildLocalRecords } from './database/localChanges';
 import { migrateDatabase } from './database/migrations';
 import { listUnsentEntries } from './database/outboxTable';
+import { readPullState, writePullState } from './database/pullState';
 import { saveConfirmedRecords } from './database/recordTables';
 import type { CoreServices } from './device/types';
 
@@ -118,6 +119,8 @@ export function startSession(
     const { account } = slot.session;
     await account.database.write(async (transaction) => {
       await saveConfirmedRecords(transaction, 'profiles', [profile]);
+      const pullState = await readPullState(transaction);
+      if (pullState) await writePullState(transaction, { ...pullState, isEpochUnverified: true });
       const mutations = (await listUnsentEntries(transaction)).map((entry) => entry.mutation);
       await rebuildLocalRecords(
         transaction,

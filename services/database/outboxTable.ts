@@ -88,8 +88,8 @@ export async function deleteEntry(transaction: Transaction, id: string): Promise
   await transaction.run('DELETE FROM outbox WHERE id = ?', [id]);
 }
 
-export async function reopenDoneEntries(transaction: Transaction): Promise<void> {
-  await transaction.run("UPDATE outbox SET state = 'pending', completed_at = NULL WHERE state = 'done'");
+export async function reopenAllEntries(transaction: Transaction): Promise<void> {
+  await transaction.run("UPDATE outbox SET state = 'pending', error_code = NULL, completed_at = NULL");
 }
 
 export async function deleteEntriesDoneBefore(transaction: Transaction, instant: string): Promise<void> {

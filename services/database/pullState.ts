@@ -5,6 +5,8 @@ export interface PullState {
   epoch: string;
   cursor: string;
   serverTime: string;
+  /** Set by a sign-in. A restore revokes all sessions, so the epoch may have changed. */
+  isEpochUnverified?: boolean;
 }
 
 /** Resolves to null before the first pull. */

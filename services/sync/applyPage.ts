@@ -2,7 +2,7 @@ import type { OutboxEntry } from '@/domain/mutations';
 import { type Account, getCurrentInstant } from '@/services/account';
 import type { Transaction } from '@/services/database/database';
 import { listRecordIds, rebuildLocalRecords } from '@/services/database/localChanges';
-import { listUnsentEntries, markEntryDone, reopenDoneEntries } from '@/services/database/outboxTable';
+import { listUnsentEntries, markEntryDone, reopenAllEntries } from '@/services/database/outboxTable';
 import { readPullState, writePullState } from '@/services/database/pullState';
 import { saveConfirmedRecords } from '@/services/database/recordTables';
 import type { SyncPage } from '@/types/records';
@@ -15,7 +15,7 @@ export interface AppliedPage {
 
 /** The server was restored from a backup: nothing is deleted, and what this phone sent is sent again. */
 async function startNewEpoch(transaction: Transaction): Promise<void> {
-  await reopenDoneEntries(transaction);
+  await reopenAllEntries(transaction);
   await transaction.run(
     "UPDATE site_downloads SET state = 'partial' WHERE site_id IN (SELECT id FROM sites WHERE confirmed IS NOT NULL)",
   );

@@ -2,6 +2,7 @@ import type { OutboxEntry } from '@/domain/mutations';
 import { listSendableEntries } from '@/domain/outboxDependencies';
 import type { Account } from '@/services/account';
 import { ApiError } from '@/services/api/apiError';
+import { readPullState } from '@/services/database/pullState';
 import { listOutboxEntries } from '@/services/outboxService';
 
 import { computeRetryDelayMs } from './backoff';
@@ -80,6 +81,8 @@ async function pushDueEntries(account: Account, phase: 'records' | 'photos'): Pr
 async function runPass(account: Account): Promise<void> {
   const state = getLoopState(account);
   try {
+    // After a restore, replayed entries must be pushed before the newer pending ones.
+    if ((await account.database.read(readPullState))?.isEpochUnverified) await pullChanges(account);
     const recordErrors = await pushDueEntries(account, 'records');
     await pullChanges(account);
     const photoErrors = await pushDueEntries(account, 'photos');
