@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field, type FieldProps } from '@/components/ui/Field';
+import { PickerButton } from '@/components/ui/PickerButton';
+import { useServices } from '@/contexts/ServicesContext';
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { CalendarDate } from '@/types/records';
+import { formatLongDate } from '@/utils/formatDate';
+
+type DateFieldProps = FieldProps & {
+  value: CalendarDate | null;
+  onChange: (value: CalendarDate) => void;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+  disabled?: boolean;
+};
+
+export function DateField({
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+  disabled,
+  ...fieldProps
+}: DateFieldProps) {
+  const { t, i18n } = useTranslation();
+  const { views, clock } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <Field {...fieldProps}>
+      <PickerButton
+        label={fieldProps.label}
+        valueText={value ? formatLongDate(t, value) : undefined}
+        placeholder={t('common.chooseDate')}
+        icon="calendar-outline"
+        isOpen={isOpen}
+        isInvalid={!!fieldProps.error}
+        disabled={disabled}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && (
+        <views.DatePicker
+          value={value || (minimumDate ?? toCalendarDate(clock.now()))}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          locale={i18n.language === 'de' ? 'de-DE' : 'en-GB'}
+          accessibilityLabel={fieldProps.label}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

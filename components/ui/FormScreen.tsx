@@ -1,0 +1,67 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
+import { useContentStyle } from '@/hooks/useContentStyle';
+
+export type FormScrollRef = KeyboardAwareScrollViewRef;
+
+type FormScreenProps = {
+  header?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+  /** Drawn behind the scrolling content. */
+  background?: ReactNode;
+  scrollRef?: Ref<FormScrollRef>;
+  contentStyle?: StyleProp<ViewStyle>;
+};
+
+/** Leaves room under the caret for the rest of the field and its error. */
+const CARET_CLEARANCE = 56;
+
+/** Keeps the focused field and the footer above the keyboard. */
+export function FormScreen({
+  header,
+  footer,
+  children,
+  background,
+  scrollRef,
+  contentStyle,
+}: FormScreenProps) {
+  const insets = useSafeAreaInsets();
+  const pageStyle = useContentStyle();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const stickyFooter = footer ? (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}>
+        {footer}
+      </View>
+    </KeyboardStickyView>
+  ) : null;
+
+  return (
+    <Screen header={header} footer={stickyFooter} isScrollable={false}>
+      {background}
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyle, styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

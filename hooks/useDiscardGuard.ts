@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { confirm } from '@/stores/feedbackStore';
+
+/**
+ * Asks before the screen is left while `hasChanges`, also by Android's back button and the iOS swipe.
+ * Call `allowLeave` after a successful save, then navigate.
+ */
+export function useDiscardGuard(hasChanges: boolean): { allowLeave: () => void } {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLeaveAllowed = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const shouldLeave =
+      isLeaveAllowed.current ||
+      (await confirm({
+        title: t('common.discardDialog.title'),
+        message: t('common.discardDialog.message'),
+        confirmLabel: t('common.discardDialog.confirm'),
+        cancelLabel: t('common.discardDialog.cancel'),
+        icon: 'trash-outline',
+        isDestructive: true,
+      }));
+    if (shouldLeave) navigation.dispatch(data.action);
+  });
+
+  const allowLeave = useCallback(() => {
+    isLeaveAllowed.current = true;
+  }, []);
+
+  return { allowLeave };
+}

@@ -1,0 +1,3 @@
+import type { inspections as english } from '@/locales/en/inspections';
+
+export const inspections: typeof english = {};

@@ -1,0 +1,3 @@
+import type { reminders as english } from '@/locales/en/reminders';
+
+export const reminders: typeof english = {};

@@ -1,0 +1,3 @@
+import type { scaffolds as english } from '@/locales/en/scaffolds';
+
+export const scaffolds: typeof english = {};

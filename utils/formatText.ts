@@ -1,0 +1,25 @@
+import type { TFunction } from 'i18next';
+
+/** Returns "1.5" in English and "1,5" in German, without trailing zeros. */
+export function formatDecimal(t: TFunction, value: number, maxFractionDigits = 2): string {
+  return String(Number(value.toFixed(maxFractionDigits))).replace('.', t('common.decimalSeparator'));
+}
+
+/** Joins the non-empty parts with a middle dot: "Façade scaffold · courtyard". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the first letters of the first and the last word: "JK" for "Jana Krüger". */
+export function formatInitials(name: string): string {
+  const [first = '', ...rest] = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
+}
+
+/** Translates an API or sync error `code`. A code from a newer server gets the general message. */
+export function formatErrorCode(t: TFunction, code: string): string {
+  return t(`errors.${code}`, { defaultValue: t('errors.unknown') });
+}
