@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/stores/feedbackStore';
+import { logError } from '@/utils/logError';
 
 /** May return a promise, which keeps the control busy until it settles. */
 export type PressHandler = () => unknown;
@@ -20,7 +21,7 @@ export function useAsyncPress(onPress: PressHandler): { isPending: boolean; hand
       await result;
     } catch (error) {
       showToast(t('errors.unknown'), 'error');
-      throw error;
+      logError(error);
     } finally {
       isLocked.current = false;
       setIsPending(false);

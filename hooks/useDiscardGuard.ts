@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +13,7 @@ export function useDiscardGuard(hasChanges: boolean): { allowLeave: () => void }
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  async function confirmLeave(action: NavigationAction) {
     const shouldLeave =
       isLeaveAllowed.current ||
       (await confirm({
@@ -24,8 +24,10 @@ export function useDiscardGuard(hasChanges: boolean): { allowLeave: () => void }
         icon: 'trash-outline',
         isDestructive: true,
       }));
-    if (shouldLeave) navigation.dispatch(data.action);
-  });
+    if (shouldLeave) navigation.dispatch(action);
+  }
+
+  usePreventRemove(hasChanges, ({ data }) => void confirmLeave(data.action));
 
   const allowLeave = useCallback(() => {
     isLeaveAllowed.current = true;

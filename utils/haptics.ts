@@ -1,13 +1,15 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 
+import { logError } from '@/utils/logError';
+
 export function playSelectionHaptic(): void {
-  void selectionAsync();
+  selectionAsync().catch(logError);
 }
 
 export function playSuccessHaptic(): void {
-  void notificationAsync(NotificationFeedbackType.Success);
+  notificationAsync(NotificationFeedbackType.Success).catch(logError);
 }
 
 export function playErrorHaptic(): void {
-  void notificationAsync(NotificationFeedbackType.Error);
+  notificationAsync(NotificationFeedbackType.Error).catch(logError);
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -9,13 +9,21 @@ import { spacing } from '@/constants/theme';
 
 type ActionTileProps = { icon: IconName; label: string; onPress: () => void };
 
+/** Grows with the text size, so that tiles wrap before a long word breaks. */
+const MIN_TILE_WIDTH = 96;
+
 export function ActionTileRow({ children }: { children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;
 }
 
 export function ActionTile({ icon, label, onPress }: ActionTileProps) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card aria-label={label} onPress={onPress} style={styles.tile}>
+    <Card
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+    >
       <IconDisc icon={icon} size={44} />
       <Text variant="captionBold" align="center">
         {label}
@@ -25,6 +33,12 @@ export function ActionTile({ icon, label, onPress }: ActionTileProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, alignItems: 'center', gap: spacing.xs, padding: spacing.xs, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    paddingVertical: spacing.md,
+  },
 });

@@ -46,6 +46,7 @@ function SheetPanel({ title, onClose, isPadded = true, children }: SheetPanelPro
     <Overlay onDismiss={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         style={[styles.container, { paddingTop: insets.top + sizes.touchTarget }]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.panel}>
@@ -72,7 +73,7 @@ function SheetPanel({ title, onClose, isPadded = true, children }: SheetPanelPro
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: radius.banner,

@@ -1,0 +1,55 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Button } from '@/components/ui/Button';
+import { FeedbackHost } from '@/components/ui/FeedbackHost';
+import '@/locales/i18n';
+import { confirm, showToast, useFeedbackStore } from '@/stores/feedbackStore';
+
+async function archiveSite() {
+  const isConfirmed = await confirm({ title: 'Archive this site?' });
+  showToast(isConfirmed ? 'Archived' : 'Kept');
+}
+
+function SiteMenu() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Menu" onPress={() => setIsOpen(true)} />
+      <ActionSheet
+        isVisible={isOpen}
+        title="Site"
+        actions={[{ label: 'Archive', icon: 'archive-outline', onPress: () => void archiveSite() }]}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+beforeEach(() => {
+  useFeedbackStore.setState(useFeedbackStore.getInitialState());
+  render(<SiteMenu />, { wrapper: FeedbackHost });
+});
+
+it('hides the screen from screen readers while a sheet is open', async () => {
+  await pressButtons('Menu');
+
+  expect(screen.queryByRole('button', { name: 'Menu' })).toBeNull();
+});
+
+it('resolves a dialog that a sheet action opened to true on confirmation', async () => {
+  await pressButtons('Menu', 'Archive', 'OK');
+
+  expect(await screen.findByRole('status', { name: 'Archived' })).toBeOnTheScreen();
+});
+
+it('resolves a cancelled dialog to false', async () => {
+  await pressButtons('Menu', 'Archive', 'Cancel');
+
+  expect(await screen.findByRole('status', { name: 'Kept' })).toBeOnTheScreen();
+});
