@@ -1,4 +1,4 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { toHexadecimal } from '@/utils/hexadecimal';
@@ -19,9 +19,9 @@ export const fileStore: FileStore = {
   moveIn: async (sourceUri, path) => new File(sourceUri).move(prepareDestination(path), { overwrite: true }),
   async writeBytes(path, bytes) {
     // `write` is not atomic, and a truncated photo under its final name would count as downloaded.
-    const temporaryFile = prepareDestination(`${path}.partial`);
+    const temporaryFile = new File(Paths.cache, randomUUID());
     temporaryFile.write(bytes);
-    await temporaryFile.move(getFile(path), { overwrite: true });
+    await temporaryFile.move(prepareDestination(path), { overwrite: true });
   },
   async getUri(path) {
     const file = getFile(path);

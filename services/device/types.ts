@@ -93,7 +93,7 @@ export interface LinkSource {
 }
 
 export interface Printer {
-  /** Renders an A4 PDF and resolves to its URI. */
+  /** Renders an A4 PDF and resolves to its URI. Android takes the margins from the `@page` rule of `html`. */
   printToPdf(html: string, fileName: string): Promise<string>;
 }
 
