@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { RowContent, rowStyles, type RowContentProps } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 
 type ListRowProps = RowContentProps & {
   /** Secondary text at the end of the row. */
@@ -19,6 +19,9 @@ type ListRowProps = RowContentProps & {
   'aria-label'?: string;
 };
 
+/** Grows with the text size, so that `action` moves to its own line before it squeezes the texts. */
+const MIN_MAIN_WIDTH = 170;
+
 export function ListRow({
   value,
   trailing,
@@ -28,6 +31,8 @@ export function ListRow({
   'aria-label': ariaLabel,
   ...contentProps
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const mainStyle = [rowStyles.row, styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }];
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const content = (
     <>
@@ -44,16 +49,11 @@ export function ListRow({
   return (
     <View style={styles.container}>
       {onPress ? (
-        <Touchable
-          aria-label={ariaLabel}
-          disabled={disabled}
-          onPress={onPress}
-          style={[rowStyles.row, styles.main]}
-        >
+        <Touchable aria-label={ariaLabel} disabled={disabled} onPress={onPress} style={mainStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={[rowStyles.row, styles.main]}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
@@ -61,8 +61,8 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1 },
+  container: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  main: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '45%' },
-  action: { paddingRight: sizes.cardPadding },
+  action: { paddingRight: sizes.cardPadding, paddingVertical: spacing.sm },
 });
