@@ -1,15 +1,12 @@
 import { Text, TextInput } from 'react-native';
 
+import { TEST_PHOTO_URI } from '@/dev/testing/testPhoto';
 import type { DatePickerProps, DeviceServices, HtmlPreviewProps } from '@/services/device/types';
 
 import { createCoreStandIns, type CoreStandIns, type StandInOptions } from './coreServices';
 import { createScannerStandIn } from './createScannerStandIn';
 import { createDeviceRecords, createDeviceSettings, type DeviceSettings } from './deviceState';
 import { createRecordingServices, type DeviceControls } from './recordingServices';
-
-/** A plain grey JPEG of 16 × 12 pixels, which the picker returns for every pick. */
-export const PICKED_PHOTO_URI =
-  'data:image/jpeg;base64,/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDABsSFBcUERsXFhceHBsgKEIrKCUlKFE6PTBCYFVlZF9VXVtqeJmBanGQc1tdhbWGkJ6jq62rZ4C8ybqmx5moq6T/2wBDARweHigjKE4rK06kbl1upKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKSkpKT/wAARCAAMABADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAP/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFAEBAAAAAAAAAAAAAAAAAAAAAv/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/ALgGD//Z';
 
 export type DeviceStandIns = CoreStandIns & DeviceServices & { device: DeviceControls };
 
@@ -44,7 +41,7 @@ export function createDeviceStandIns(
     clock: core.clock,
     settings,
     records: createDeviceRecords(),
-    choosePhotos: async () => [PICKED_PHOTO_URI],
+    choosePhotos: async () => [TEST_PHOTO_URI],
   });
   return {
     ...core,

@@ -1,0 +1,5 @@
+import { Logo } from '@/components/ui/Logo';
+
+export function SignInScreen() {
+  return <Logo />;
+}

@@ -1,0 +1,46 @@
+import { StackActions } from '@react-navigation/native';
+
+import { i18n } from '@/locales/i18n';
+import { showToast } from '@/stores/feedbackStore';
+
+import { type LinkOpener, NavigationRoot, Stack } from './NavigationRoot';
+import { TabNavigator } from './TabNavigator';
+
+const openLink: LinkOpener = (navigation, link) => {
+  switch (link.kind) {
+    case 'scaffold':
+      navigation.dispatch(StackActions.push('ScaffoldDetail', { scaffoldId: link.scaffoldId }));
+      break;
+    case 'due':
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Due' }));
+      break;
+    case 'invitation':
+      navigation.navigate('JoinSite', { code: link.code });
+      break;
+    case 'sign_in':
+      showToast(i18n.t('sync.alreadySignedIn'), 'info');
+  }
+  return true;
+};
+
+export function SignedInNavigator() {
+  return (
+    <NavigationRoot openLink={openLink}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+
+        {/* Sites and scaffolds */}
+
+        {/* Inspections */}
+
+        {/* Defects */}
+
+        {/* Deadlines */}
+
+        {/* Documents */}
+
+        {/* Team and settings */}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

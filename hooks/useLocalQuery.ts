@@ -1,0 +1,39 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { useAccount } from '@/contexts/AccountContext';
+import type { Account } from '@/services/account';
+
+import { useSnapshot } from './useSnapshot';
+
+export type QueryState<Data> =
+  { phase: 'loading' } | { phase: 'failed'; error: unknown } | { phase: 'loaded'; data: Data };
+
+/**
+ * Reads SQLite, and again whenever `load` or a record of `siteId` (of any site when it is omitted) changes.
+ * The previous data stays during a reload. Wrap `load` in `useCallback`.
+ */
+export function useLocalQuery<Data>(
+  load: (account: Account) => Promise<Data>,
+  siteId?: string,
+): QueryState<Data> & { retry(): void } {
+  const account = useAccount();
+  const revision = useSnapshot(({ sites }) =>
+    siteId === undefined ? sites : sites.find(({ site }) => site.id === siteId),
+  );
+  const [state, setState] = useState<QueryState<Data>>({ phase: 'loading' });
+  const [attemptCount, setAttemptCount] = useState(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    load(account).then(
+      (data) => isCurrent && setState({ phase: 'loaded', data }),
+      (error: unknown) => isCurrent && setState({ phase: 'failed', error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [account, load, revision, attemptCount]);
+
+  const retry = useCallback(() => setAttemptCount((count) => count + 1), []);
+  return { ...state, retry };
+}

@@ -1,0 +1,67 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Sites: undefined;
+  Due: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  // Signed out
+  SignIn: undefined;
+  Register: undefined;
+  /** `code` comes from a sign-in link and is verified at once. */
+  SignInCode: { email?: string; code?: string };
+
+  // Signed in
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Outbox: undefined;
+
+  // Sites and scaffolds
+  SiteDetail: { siteId: string };
+  SiteEditor: { siteId?: string };
+  ScaffoldDetail: { scaffoldId: string };
+  ScaffoldEditor: { siteId: string; scaffoldId?: string };
+  ReportEvent: { siteId: string; scaffoldId?: string };
+
+  // Inspections
+  /** With `roundScaffoldIds`, saving leads to the next of those scaffolds and then to `DailyRoundSummary`. */
+  DailyCheck: { scaffoldId: string; roundScaffoldIds?: string[] };
+  DailyRoundSummary: { siteId: string; scaffoldIds: string[] };
+  QualifiedInspection: { scaffoldId: string };
+  InspectionDetail: { inspectionId: string };
+
+  // Defects
+  /** `finding` names the checklist question that was answered with "no". */
+  DefectEditor: {
+    scaffoldId: string;
+    finding?: { inspectionId: string; questionKey: string; questionNumber: number };
+  };
+  DefectDetail: { defectId: string };
+
+  // Deadlines
+  CheckCalendar: { scaffoldId: string };
+
+  // Documents
+  ReportExport: { siteId: string };
+  PrintTags: { siteId: string; scaffoldId?: string };
+  ScanTag: undefined;
+
+  // Team and settings
+  Team: { siteId: string };
+  JoinSite: { code?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` through it
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends RootStackParamList {}
+  }
+}
