@@ -1,0 +1,75 @@
+// Command dev serves the API over plain HTTP for development. Nothing under dev/ is part of the release binary.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"os"
+	"os/signal"
+	"path/filepath"
+	"syscall"
+
+	"github.com/gofiber/fiber/v3"
+	"github.com/gofiber/fiber/v3/middleware/cors"
+	"golang.org/x/crypto/bcrypt"
+
+	"standfest/server/dev/devclock"
+	"standfest/server/dev/devdatabase"
+	"standfest/server/internal/application"
+	"standfest/server/internal/config"
+)
+
+const (
+	tokenSecret           = "standfest-development-token-secret"
+	preflightCacheSeconds = 3600
+)
+
+type devSettings struct {
+	// Host is empty by default, so that a phone on the same network can connect.
+	Host           string     `env:"LISTEN_HOST"`
+	Port           string     `env:"PORT" envDefault:"8080"`
+	DataDirectory  string     `env:"DATA_DIRECTORY" envDefault:"../.dev-data"`
+	MaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"6"`
+	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
+}
+
+func main() {
+	if err := serveAPI(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func serveAPI() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	settings, err := config.Parse[devSettings]()
+	if err != nil {
+		return err
+	}
+	databaseURL := devdatabase.GetConfiguredURL()
+	if err := devdatabase.CreateIfMissing(ctx, databaseURL); err != nil {
+		return err
+	}
+	server, err := application.New(ctx, application.Options{
+		DatabaseURL:            databaseURL,
+		MaxDatabaseConnections: settings.MaxConnections,
+		PhotoDirectory:         filepath.Join(settings.DataDirectory, "photos"),
+		TokenSecret:            tokenSecret,
+		PasswordCost:           bcrypt.MinCost,
+		Clock:                  devclock.GetTime,
+		Logger:                 slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Middlewares:            []fiber.Handler{cors.New(cors.Config{MaxAge: preflightCacheSeconds}), devclock.ReadHeader},
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", net.JoinHostPort(settings.Host, settings.Port))
+	if err != nil {
+		return fmt.Errorf("listen on PORT: %w", err)
+	}
+	fmt.Printf("Standfest dev server: http://localhost:%s\n", settings.Port)
+	return server.Serve(ctx, listener)
+}
