@@ -1,1 +1,4 @@
-export const defects = {};
+export const defects = {
+  fixBy: 'Fix by {{date}}',
+  wasDue: 'Overdue since {{date}}',
+};
