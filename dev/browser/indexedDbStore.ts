@@ -1,0 +1,13 @@
+import { createStore, del, entries, get, set } from 'idb-keyval';
+
+import type { KeyValueStore } from '@/dev/standIns/keyValueStore';
+
+export function createIndexedDbStore<Value>(name: string): KeyValueStore<Value> {
+  const store = createStore(`standfest-${name}`, name);
+  return {
+    get: (key) => get<Value>(key, store),
+    set: (key, value) => set(key, value, store),
+    delete: (key) => del(key, store),
+    listEntries: () => entries<string, Value>(store),
+  };
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+
+import { testLogins } from '@/dev/sampleData/testLogins';
+import { ApiClient } from '@/dev/server/apiClient';
+import { withAdminConnection } from '@/scripts/postgres';
+import { seedServer } from '@/scripts/seedServer';
+import type { Clock } from '@/services/device/types';
+import type { Language, Role, Schemas } from '@/types/records';
+
+import { Account } from './account';
+import { DATA_DIRECTORY, SERVER_PORT, SERVER_URL } from './environment';
+import { readMailedCode, server } from './server';
+
+/** Prepares and inspects the Go server's data without the app. */
+export class Api {
+  readonly readMailedCode = readMailedCode;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly language: Language,
+  ) {}
+
+  /** Not signed in. */
+  get client(): ApiClient {
+    return new ApiClient(server).atTime(this.clock.now());
+  }
+
+  createEmail(): string {
+    return `user-${randomUUID().slice(0, 8)}@weber-bau.example`;
+  }
+
+  /** Registers a new, empty account. The default role is `qualified_person`. */
+  async createAccount(fields?: Partial<Schemas['RegisterRequest']>): Promise<Account> {
+    const defaults = testLogins[fields?.role ?? 'qualified_person'];
+    const body = { ...defaults, email: this.createEmail(), language: this.language, ...fields };
+    return new Account(await this.client.call('register', { body }), body.password, this.clock);
+  }
+
+  /** The sample data end at the real time and are shared by all tests of a run: look, but change nothing. */
+  async signInSampleUser(role: Role): Promise<Account> {
+    await withAdminConnection(async (connection) => {
+      // Keeps parallel workers from seeding twice. Closing the connection releases the lock.
+      await connection.query('SELECT pg_advisory_lock($1)', [SERVER_PORT]);
+      await seedServer(SERVER_URL, DATA_DIRECTORY);
+    });
+    const { email, password } = testLogins[role];
+    return new Account(await this.client.call('login', { body: { email, password } }), password, this.clock);
+  }
+}
