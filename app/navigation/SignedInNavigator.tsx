@@ -1,5 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 
+import { CheckCalendarScreen } from '@/app/due/CheckCalendarScreen';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/stores/feedbackStore';
 
@@ -36,6 +37,7 @@ export function SignedInNavigator() {
         {/* Defects */}
 
         {/* Deadlines */}
+        <Stack.Screen name="CheckCalendar" component={CheckCalendarScreen} />
 
         {/* Documents */}
 
