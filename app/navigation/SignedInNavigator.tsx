@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 
 import { CheckCalendarScreen } from '@/app/due/CheckCalendarScreen';
+import { OutboxScreen } from '@/app/sync/OutboxScreen';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/stores/feedbackStore';
 
@@ -29,6 +30,7 @@ export function SignedInNavigator() {
     <NavigationRoot openLink={openLink}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Outbox" component={OutboxScreen} />
 
         {/* Sites and scaffolds */}
 
