@@ -1,0 +1,155 @@
+import {
+  addScaffold,
+  checkScaffold,
+  getScaffoldOverview,
+  refuseRelease,
+  releaseScaffold,
+  reportDefect,
+} from '@/dev/testing/accountActions';
+import { createSharedSite, createTestPhone, interceptPath, replyWith } from '@/dev/testing/testPhone';
+
+import { closeDefect } from './defectService';
+import { reportEvent } from './eventService';
+import { editScaffold } from './scaffoldService';
+import { editSite } from './siteService';
+import { synchronizeNow } from './sync/syncLoop';
+
+const DAY_MS = 86_400_000;
+const refusal = replyWith(403, { code: 'forbidden' });
+
+test('blocks before the red defect is sent', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+
+  await reportDefect(foreman.account, scaffoldId);
+
+  expect(await getScaffoldOverview(foreman.account, scaffoldId)).toMatchObject({
+    status: 'blocked',
+    statusSyncState: 'pending',
+  });
+});
+
+test('does not count a failed release', async () => {
+  const phone = await createTestPhone();
+  const { scaffoldId } = await addScaffold(phone.account);
+  await releaseScaffold(phone.account, scaffoldId);
+  phone.interceptor = interceptPath('/inspections', refusal);
+
+  await synchronizeNow(phone.account);
+
+  expect((await getScaffoldOverview(phone.account, scaffoldId)).status).toBe('erected_not_released');
+});
+
+test('keeps a failed "not released" in force', async () => {
+  const { inspector, scaffoldId } = await createSharedSite();
+  await refuseRelease(inspector.account, scaffoldId);
+  inspector.interceptor = interceptPath('/inspections', refusal);
+
+  await synchronizeNow(inspector.account);
+
+  expect(await getScaffoldOverview(inspector.account, scaffoldId)).toMatchObject({
+    status: 'erected_not_released',
+    statusSyncState: 'failed',
+  });
+});
+
+test('does not count a failed closing, nor the release that acknowledges it', async () => {
+  const { inspector, scaffoldId } = await createSharedSite();
+  const defectId = await reportDefect(inspector.account, scaffoldId);
+  await closeDefect(inspector.account, defectId, { remark: 'Rail fitted' });
+  await releaseScaffold(inspector.account, scaffoldId);
+  inspector.interceptor = interceptPath('/closing', refusal);
+
+  await synchronizeNow(inspector.account);
+
+  expect(await getScaffoldOverview(inspector.account, scaffoldId)).toMatchObject({
+    status: 'blocked',
+    openDefects: [{ id: defectId }],
+  });
+});
+
+test('keeps a storm that an offline release never saw', async () => {
+  const { inspector, foreman, siteId, scaffoldId } = await createSharedSite();
+  await reportEvent(foreman.account, { siteId, scaffoldIds: [scaffoldId], kind: 'storm', note: null });
+  await synchronizeNow(foreman.account);
+  await releaseScaffold(inspector.account, scaffoldId);
+
+  await synchronizeNow(inspector.account);
+
+  expect((await getScaffoldOverview(inspector.account, scaffoldId)).status).toBe('blocked');
+});
+
+test("carries the previous inspection's acknowledgements forward", async () => {
+  const { inspector, siteId, scaffoldId } = await createSharedSite();
+  await reportEvent(inspector.account, { siteId, scaffoldIds: [scaffoldId], kind: 'storm', note: null });
+  await releaseScaffold(inspector.account, scaffoldId);
+
+  await releaseScaffold(inspector.account, scaffoldId, { tickedBlockIds: [] });
+
+  expect((await getScaffoldOverview(inspector.account, scaffoldId)).status).toBe('released');
+});
+
+test('lets the later inspection decide after the clock was set back', async () => {
+  const { inspector, scaffoldId } = await createSharedSite();
+  inspector.services.clock.advance(-3_600_000);
+  await refuseRelease(inspector.account, scaffoldId);
+
+  await synchronizeNow(inspector.account);
+
+  expect((await getScaffoldOverview(inspector.account, scaffoldId)).status).toBe('erected_not_released');
+});
+
+test('keeps an unsent "not released" above an earlier release that the server shifted', async () => {
+  const phone = await createTestPhone();
+  const { scaffoldId } = await addScaffold(phone.account);
+  phone.services.clock.advance(-3_600_000);
+  await releaseScaffold(phone.account, scaffoldId);
+  await refuseRelease(phone.account, scaffoldId);
+  phone.interceptor = interceptPath('/inspections', (_request, forward) => {
+    phone.interceptor = replyWith(500, {});
+    return forward();
+  });
+
+  await synchronizeNow(phone.account);
+
+  expect((await getScaffoldOverview(phone.account, scaffoldId)).status).toBe('erected_not_released');
+});
+
+test('stays overdue when the clock is set back', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+  foreman.server.clock.advance(8 * DAY_MS);
+
+  await synchronizeNow(foreman.account);
+
+  expect((await getScaffoldOverview(foreman.account, scaffoldId)).status).toBe('overdue');
+});
+
+test('ends the release with an unsent change of the configuration', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+
+  await editScaffold(foreman.account, scaffoldId, { width_class: 'W09' });
+
+  expect(await getScaffoldOverview(foreman.account, scaffoldId)).toMatchObject({
+    status: 'erected_not_released',
+    statusSyncState: 'pending',
+  });
+});
+
+test('shows no green on an archived site', async () => {
+  const { inspector, siteId, scaffoldId } = await createSharedSite();
+
+  await editSite(inspector.account, siteId, { archived: true });
+
+  expect(await getScaffoldOverview(inspector.account, scaffoldId)).toMatchObject({
+    status: 'archived',
+    trafficLight: 'grey',
+  });
+});
+
+test("does not count yesterday's check for today", async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+  await checkScaffold(foreman.account, scaffoldId);
+
+  foreman.services.clock.advance(DAY_MS);
+
+  expect((await getScaffoldOverview(foreman.account, scaffoldId)).todayCheck).toBe('due');
+});

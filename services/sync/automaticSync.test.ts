@@ -1,0 +1,57 @@
+import { getScaffoldOverview, reportDefect } from '@/dev/testing/accountActions';
+import { createSharedSite, dropRequest, type TestPhone } from '@/dev/testing/testPhone';
+import { listOutboxEntries } from '@/services/outboxService';
+
+import { startAutomaticSync } from './automaticSync';
+import { synchronizeNow } from './syncLoop';
+
+const stopFunctions: (() => void)[] = [];
+
+async function startSyncing(phone: TestPhone): Promise<void> {
+  jest.useFakeTimers();
+  stopFunctions.push(startAutomaticSync(phone.account));
+  await jest.advanceTimersByTimeAsync(10);
+}
+
+afterEach(() => {
+  stopFunctions.splice(0).forEach((stopSync) => stopSync());
+  jest.useRealTimers();
+});
+
+test("pulls another member's block when the server announces it", async () => {
+  const { inspector, foreman, scaffoldId } = await createSharedSite();
+  await startSyncing(foreman);
+
+  await reportDefect(inspector.account, scaffoldId);
+  await synchronizeNow(inspector.account);
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect((await getScaffoldOverview(foreman.account, scaffoldId)).status).toBe('blocked');
+});
+
+test('retries by itself after a network error', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+  await startSyncing(foreman);
+  foreman.interceptor = dropRequest;
+  await reportDefect(foreman.account, scaffoldId, { color: 'green', photos: [] });
+  await jest.advanceTimersByTimeAsync(10);
+  foreman.interceptor = null;
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(await listOutboxEntries(foreman.account)).toEqual([]);
+});
+
+test('connects the WebSocket again after it closes, without the token in the URL', async () => {
+  const { foreman } = await createSharedSite();
+  const openSocket = jest.spyOn(foreman.services.server, 'openSocket');
+  await startSyncing(foreman);
+
+  openSocket.mock.calls[0]?.[1].onClose(1006);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(openSocket.mock.calls.map(([url]) => url)).toEqual([
+    'wss://in-memory.invalid/live',
+    'wss://in-memory.invalid/live',
+  ]);
+});

@@ -1,0 +1,136 @@
+import { addScaffold, checkScaffold, getScaffoldOverview, reportDefect } from '@/dev/testing/accountActions';
+import {
+  createSharedSite,
+  createTestPhone,
+  dropRequest,
+  type Interceptor,
+  interceptPath,
+  removeMember,
+  replyWith,
+} from '@/dev/testing/testPhone';
+import { addMember } from '@/dev/testing/testServer';
+import { listOutboxEntries } from '@/services/outboxService';
+import { loadSnapshot } from '@/services/overviewService';
+import { editScaffold } from '@/services/scaffoldService';
+import type { SyncPage } from '@/types/records';
+
+import { pullChanges } from './pullChanges';
+import { synchronizeNow } from './syncLoop';
+
+function changePage(changes: Partial<SyncPage>): Interceptor {
+  return async (_request, forward) => {
+    const response = await forward();
+    return { ...response, data: { ...(JSON.parse(response.data as string) as SyncPage), ...changes } };
+  };
+}
+
+test("leaves an unsent edit on top of another member's edit", async () => {
+  const { inspector, foreman, scaffoldId } = await createSharedSite();
+  await editScaffold(foreman.account, scaffoldId, { label: 'North gable' });
+  await editScaffold(inspector.account, scaffoldId, { location_text: 'Street side' });
+  await synchronizeNow(inspector.account);
+
+  await pullChanges(foreman.account);
+
+  const { scaffold } = await getScaffoldOverview(foreman.account, scaffoldId);
+  expect(scaffold).toMatchObject({
+    label: 'North gable',
+    location_text: 'Street side',
+    sync_state: 'pending',
+  });
+});
+
+test('shows no status for a site that it has only in part', async () => {
+  const { foreman, siteId, scaffoldId } = await createSharedSite();
+  foreman.interceptor = (request, forward) => {
+    foreman.interceptor = dropRequest;
+    return changePage({
+      has_more: true,
+      site_progress: [{ site_id: siteId, pulled_version: 5, current_version: 9 }],
+    })(request, forward);
+  };
+
+  await synchronizeNow(foreman.account);
+
+  expect(await getScaffoldOverview(foreman.account, scaffoldId)).toMatchObject({
+    status: 'loading',
+    trafficLight: 'grey',
+  });
+});
+
+test('ignores a login page in place of a pull', async () => {
+  const { foreman } = await createSharedSite();
+  const before = await loadSnapshot(foreman.account);
+  foreman.interceptor = replyWith(200, '<html></html>');
+
+  await synchronizeNow(foreman.account);
+
+  expect(await loadSnapshot(foreman.account)).toEqual(before);
+});
+
+test('removes a lost site and keeps its unsent entries', async () => {
+  const { inspector, foreman, siteId, scaffoldId } = await createSharedSite();
+  await checkScaffold(foreman.account, scaffoldId);
+  await removeMember(inspector, siteId, foreman);
+
+  await synchronizeNow(foreman.account);
+
+  expect(await loadSnapshot(foreman.account)).toMatchObject({
+    sites: [],
+    outbox: [{ state: 'failed', siteName: 'Schulstraße Neubau', scaffoldLabels: ['North façade'] }],
+  });
+});
+
+test('puts a failed block back in force when the site returns', async () => {
+  const { inspector, foreman, siteId, scaffoldId } = await createSharedSite();
+  await reportDefect(foreman.account, scaffoldId);
+  await removeMember(inspector, siteId, foreman);
+  await synchronizeNow(foreman.account);
+  await addMember(inspector.server, inspector.user, siteId, foreman.user);
+
+  await synchronizeNow(foreman.account);
+
+  expect(await getScaffoldOverview(foreman.account, scaffoldId)).toMatchObject({
+    status: 'blocked',
+    statusSyncState: 'failed',
+  });
+});
+
+test('removes a site that was lost between its push and its first pull', async () => {
+  const creator = await createTestPhone();
+  const successor = await createTestPhone('site_manager', creator.server);
+  const { siteId } = await addScaffold(creator.account);
+  creator.interceptor = interceptPath('/sync', dropRequest);
+  await synchronizeNow(creator.account);
+  await addMember(creator.server, creator.user, siteId, successor.user);
+  await creator.user.api.call('transferOwnership', {
+    path: { site_id: siteId },
+    body: { user_id: successor.account.id },
+  });
+  await removeMember(successor, siteId, creator);
+  creator.interceptor = null;
+
+  await synchronizeNow(creator.account);
+
+  expect((await loadSnapshot(creator.account)).sites).toEqual([]);
+});
+
+test('queues sent entries again when the epoch changes', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+  const checkId = await checkScaffold(foreman.account, scaffoldId);
+  await synchronizeNow(foreman.account);
+  foreman.interceptor = changePage({ epoch: 'restored' });
+
+  await pullChanges(foreman.account);
+
+  expect(await listOutboxEntries(foreman.account)).toMatchObject([{ id: checkId, state: 'pending' }]);
+});
+
+test("reports the device clock's offset", async () => {
+  const { account, services } = await createTestPhone();
+  services.clock.advance(3_600_000);
+
+  await pullChanges(account);
+
+  expect(Math.round(account.status.getState().clockOffsetMs / 60_000)).toBe(60);
+});
