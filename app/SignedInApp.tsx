@@ -5,8 +5,10 @@ import { AccountContext } from '@/contexts/AccountContext';
 import { useAutomaticSync } from '@/hooks/useAutomaticSync';
 import { useSnapshotUpdates } from '@/hooks/useSnapshotUpdates';
 import type { Account } from '@/services/account';
+import { useSessionStore } from '@/stores/sessionStore';
 import { createSnapshotStore } from '@/stores/snapshotStore';
 
+import { PasswordPromptScreen } from './auth/PasswordPromptScreen';
 import { FailureScreen } from './FailureScreen';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 
@@ -14,6 +16,9 @@ export function SignedInApp({ account }: { account: Account }) {
   const context = useMemo(() => ({ account, snapshotStore: createSnapshotStore(account) }), [account]);
   const isLoaded = useStore(context.snapshotStore, (state) => state.snapshot !== null);
   const error = useStore(context.snapshotStore, (state) => state.error);
+  const isPasswordPromptOpen = useSessionStore(
+    (session) => session.phase === 'signed_in' && session.isPasswordPromptOpen,
+  );
   useSnapshotUpdates(context);
   useAutomaticSync(account);
 
@@ -22,7 +27,7 @@ export function SignedInApp({ account }: { account: Account }) {
   if (!isLoaded) return null;
   return (
     <AccountContext value={context}>
-      <SignedInNavigator />
+      {isPasswordPromptOpen ? <PasswordPromptScreen /> : <SignedInNavigator />}
     </AccountContext>
   );
 }

@@ -2,15 +2,17 @@ import { create } from 'zustand';
 
 import type { Account } from '@/services/account';
 import type { CoreServices } from '@/services/device/types';
+import { applyStoredLanguage, updateMailLanguage } from '@/services/languageService';
 import { restoreSession, startSession } from '@/services/sessionService';
 import type { Schemas } from '@/types/records';
+import { logError } from '@/utils/logError';
 
 export type SessionState =
   | { phase: 'restoring' }
   | { phase: 'failed'; error: unknown }
   /** `isExpired`: the server ended the session, not the user. */
   | { phase: 'signed_out'; isExpired: boolean }
-  | { phase: 'signed_in'; account: Account };
+  | { phase: 'signed_in'; account: Account; isPasswordPromptOpen: boolean };
 
 export const useSessionStore = create<SessionState>(() => ({ phase: 'restoring' }));
 
@@ -22,19 +24,21 @@ export function resetSession(): void {
   setSession({ phase: 'restoring' });
 }
 
-function activateAccount(account: Account): void {
+async function activateAccount(account: Account, isPasswordPromptOpen = false): Promise<void> {
+  await applyStoredLanguage(account);
   account.status.subscribe(({ endReason }, previous) => {
     if (endReason !== previous.endReason)
       setSession({ phase: 'signed_out', isExpired: endReason === 'expired' });
   });
-  setSession({ phase: 'signed_in', account });
+  setSession({ phase: 'signed_in', account, isPasswordPromptOpen });
+  updateMailLanguage(account).catch(logError);
 }
 
 /** A read error, as from a locked keychain, is not a sign-out: the app offers to try again. */
 export async function loadStoredSession(services: CoreServices): Promise<void> {
   try {
     const account = await restoreSession(services);
-    if (account) activateAccount(account);
+    if (account) await activateAccount(account);
     else setSession({ phase: 'signed_out', isExpired: false });
   } catch (error) {
     setSession({ phase: 'failed', error });
@@ -42,6 +46,18 @@ export async function loadStoredSession(services: CoreServices): Promise<void> {
 }
 
 /** `session` is the reply of register, login or verify. */
-export async function enterSession(services: CoreServices, session: Schemas['Session']): Promise<void> {
-  activateAccount(await startSession(services, session));
+export async function enterSession(
+  services: CoreServices,
+  session: Schemas['Session'],
+  { isPasswordReset = false } = {},
+): Promise<void> {
+  await activateAccount(
+    await startSession(services, session),
+    isPasswordReset || !session.profile.has_password,
+  );
+}
+
+export function dismissPasswordPrompt(): void {
+  const session = useSessionStore.getState();
+  if (session.phase === 'signed_in') setSession({ ...session, isPasswordPromptOpen: false });
 }

@@ -12,7 +12,8 @@ export type RootStackParamList = {
   SignIn: undefined;
   Register: undefined;
   /** `code` comes from a sign-in link and is verified at once. */
-  SignInCode: { email?: string; code?: string };
+  SignInCode: { email?: string; code?: string; isPasswordReset?: boolean };
+  ProfileSetup: { code: string };
 
   // Signed in
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -1,10 +1,14 @@
+import { ProfileSetupScreen } from '@/app/auth/ProfileSetupScreen';
+import { RegisterScreen } from '@/app/auth/RegisterScreen';
+import { SignInCodeScreen } from '@/app/auth/SignInCodeScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
 
 import { type LinkOpener, NavigationRoot, Stack } from './NavigationRoot';
 
 const openLink: LinkOpener = (navigation, link) => {
   if (link.kind !== 'sign_in') return false;
-  navigation.navigate('SignInCode', { code: link.code });
+  // Merging keeps the address and the purpose of a request that is still on screen.
+  navigation.navigate('SignInCode', { code: link.code }, { merge: true });
   return true;
 };
 
@@ -13,6 +17,9 @@ export function SignedOutNavigator() {
     <NavigationRoot openLink={openLink}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -23,4 +23,5 @@ export function useIncomingLinks(): void {
     links.getInitialUrl().then(receiveUrl).catch(logError);
     return links.subscribe(receiveUrl);
   }, [links]);
+  useEffect(() => clearPendingLink, []);
 }

@@ -1,1 +1,75 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Every scaffold checked. Every check on record.',
+  qualificationNote: 'Standfest does not verify anyone’s qualification. That is the employer’s duty.',
+  fields: {
+    email: 'E-mail address',
+    emailPlaceholder: 'name@example.com',
+    password: 'Password',
+    passwordPlaceholder: 'Your password',
+    passwordHint: 'At least 10 characters.',
+    newPassword: 'New password',
+    name: 'Full name',
+    nameHint: 'It appears on your checks and inspections.',
+    company: 'Company',
+    role: 'Role',
+  },
+  roleDescription: {
+    foreman: 'Does the daily check and reports defects',
+    site_manager: 'Also manages the site and its team',
+    qualified_person: 'Also inspects and releases scaffolds',
+  },
+  validation: {
+    emailRequired: 'Enter the e-mail address.',
+    emailInvalid: 'Enter an address like name@example.com.',
+    passwordRequired: 'Enter your password.',
+    passwordTooShort: 'Use at least 10 characters.',
+    passwordTooLong: 'Use at most 72 characters. Umlauts count twice, some symbols more.',
+    roleRequired: 'Choose a role.',
+    codeInvalid: 'The code has 12 letters and digits.',
+  },
+  signIn: {
+    submit: 'Sign in',
+    sendLink: 'E-mail me a sign-in link',
+    forgotPassword: 'Forgot password?',
+    noAccount: 'New here?',
+  },
+  expired: {
+    title: 'Please sign in again',
+    message: 'Your session has ended. Unsent records wait on this phone until the same account signs in.',
+  },
+  pendingLink: {
+    invitation: 'To join the site, sign in or create an account with the address that was invited.',
+    scaffold: 'Sign in to see this scaffold. Until you can see its status, do not use it.',
+    due: 'Sign in to see what is due.',
+  },
+  register: {
+    title: 'Create your account',
+    subtitle: 'One account for all your sites.',
+    submit: 'Create account',
+    hasAccount: 'Already registered?',
+  },
+  code: {
+    title: 'Check your mail',
+    subtitle: 'We sent a link to {{email}}. Open it on this phone, or type the code from the mail.',
+    linkTitle: 'Sign in by link',
+    linkSubtitle: 'The code from your link is filled in below.',
+    resetNote: 'You can choose a new password right after signing in.',
+    label: 'Sign-in code',
+    hint: 'It works once, for 15 minutes. No mail? Look in the spam folder.',
+    resend: 'Send again',
+    resent: 'A new link is on its way',
+    requestNew: 'Ask for a new link',
+  },
+  profileSetup: {
+    title: 'Welcome to Standfest',
+  },
+  password: {
+    title: 'Choose a password',
+    missingSubtitle:
+      'You are signed in. Any password from before your address was confirmed no longer works. Set one to sign in without a link.',
+    resetSubtitle: 'You are signed in. A new password signs you out on your other phones.',
+    submit: 'Save password',
+    skip: 'Not now',
+    saved: 'Password saved',
+  },
+};

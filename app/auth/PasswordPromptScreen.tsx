@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AuthLayout } from '@/components/auth/AuthLayout';
+import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { useAccount } from '@/contexts/AccountContext';
+import { passwordFormSchema } from '@/domain/accountForms';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useProfile } from '@/hooks/useSnapshot';
+import { changePassword } from '@/services/authService';
+import { showToast } from '@/stores/feedbackStore';
+import { dismissPasswordPrompt } from '@/stores/sessionStore';
+
+const promptFormSchema = passwordFormSchema.pick({ new_password: true });
+
+/** Comes between a sign-in by code and the tabs. */
+export function PasswordPromptScreen() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { has_password: hasPassword } = useProfile();
+  const form = useForm({ resolver: zodResolver(promptFormSchema), defaultValues: { new_password: '' } });
+  const { submit, isSubmitting, formError } = useFormSubmit(form, async (fields) => {
+    await changePassword(account, fields);
+    dismissPasswordPrompt();
+    showToast(t('auth.password.saved'));
+  });
+
+  return (
+    <AuthLayout
+      icon="lock-closed-outline"
+      title={t('auth.password.title')}
+      subtitle={t(hasPassword ? 'auth.password.resetSubtitle' : 'auth.password.missingSubtitle')}
+    >
+      <FormTextField
+        {...NEW_PASSWORD_INPUT_PROPS}
+        control={form.control}
+        name="new_password"
+        label={t('auth.fields.newPassword')}
+        hint={t('auth.fields.passwordHint')}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      {formError && <Notice tone="red" message={formError} />}
+      <Button label={t('auth.password.submit')} isBusy={isSubmitting} onPress={submit} />
+      <Button variant="neutral" label={t('auth.password.skip')} onPress={dismissPasswordPrompt} />
+    </AuthLayout>
+  );
+}

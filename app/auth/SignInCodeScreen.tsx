@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AuthLayout } from '@/components/auth/AuthLayout';
+import { CODE_INPUT_PROPS } from '@/components/auth/inputProps';
+import { Button } from '@/components/ui/Button';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/contexts/ServicesContext';
+import { codeFormSchema } from '@/domain/accountForms';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { requestSignInCode, verifySignInCode } from '@/services/authService';
+import { getErrorCode } from '@/services/errorCode';
+import { showToast } from '@/stores/feedbackStore';
+import { enterSession } from '@/stores/sessionStore';
+import type { ScreenProps } from '@/types/navigation';
+
+export function SignInCodeScreen({ navigation, route: { params } }: ScreenProps<'SignInCode'>) {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { email, isPasswordReset } = params;
+  const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
+  const { submit, isSubmitting, formError, showError } = useFormSubmit(form, signIn, {
+    invalid_code: 'code',
+  });
+
+  async function signIn({ code }: { code: string }): Promise<void> {
+    try {
+      await enterSession(services, await verifySignInCode(services, code), { isPasswordReset });
+    } catch (error) {
+      if (getErrorCode(error) !== 'profile_required') throw error;
+      navigation.navigate('ProfileSetup', { code });
+    }
+  }
+
+  async function resendLink(address: string): Promise<void> {
+    await requestSignInCode(services, address);
+    form.reset();
+    showToast(t('auth.code.resent'));
+  }
+
+  const submitLinkedCode = useEffectEvent((code: string) => {
+    form.setValue('code', code);
+    submit();
+  });
+  // Each opened link gives new params, so the same link can be tried again after a network error.
+  useEffect(() => {
+    if (params.code) submitLinkedCode(params.code);
+  }, [params]);
+
+  return (
+    <AuthLayout
+      icon="mail-open-outline"
+      title={t(email ? 'auth.code.title' : 'auth.code.linkTitle')}
+      subtitle={email ? t('auth.code.subtitle', { email }) : t('auth.code.linkSubtitle')}
+      onBack={() => navigation.goBack()}
+      notices={isPasswordReset && <Notice icon="lock-open-outline" message={t('auth.code.resetNote')} />}
+    >
+      <FormTextField
+        {...CODE_INPUT_PROPS}
+        control={form.control}
+        name="code"
+        label={t('auth.code.label')}
+        hint={t('auth.code.hint')}
+        onSubmitEditing={submit}
+      />
+      {formError && <Notice tone="red" message={formError} />}
+      <Button label={t('auth.signIn.submit')} isBusy={isSubmitting} onPress={submit} />
+      <Button
+        variant="outline"
+        icon="refresh"
+        label={t(email ? 'auth.code.resend' : 'auth.code.requestNew')}
+        onPress={() => (email ? resendLink(email).catch(showError) : navigation.popTo('SignIn'))}
+      />
+    </AuthLayout>
+  );
+}

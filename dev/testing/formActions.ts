@@ -1,0 +1,12 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** `values` maps each text field's label to its new text. */
+export async function fillFields(values: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(values)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+}
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
