@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { AccountContext } from '@/contexts/AccountContext';
 import { useAutomaticSync } from '@/hooks/useAutomaticSync';
+import { useNotificationUpdates } from '@/hooks/useNotificationUpdates';
 import { useSnapshotUpdates } from '@/hooks/useSnapshotUpdates';
 import type { Account } from '@/services/account';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -21,6 +22,7 @@ export function SignedInApp({ account }: { account: Account }) {
   );
   useSnapshotUpdates(context);
   useAutomaticSync(account);
+  useNotificationUpdates(context);
 
   if (error)
     return <FailureScreen error={error} onRetry={() => context.snapshotStore.getState().refresh('all')} />;

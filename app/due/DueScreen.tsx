@@ -1,6 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+
+import { DueCounts } from '@/components/due/DueCounts';
+import { DueEmptyState } from '@/components/due/DueEmptyState';
+import { DueRow } from '@/components/due/DueRow';
+import { ReminderRequestNotice } from '@/components/due/ReminderRequestNotice';
 import { TabHeader } from '@/components/navigation/TabHeader';
+import { ListGroupItem } from '@/components/ui/ListGroup';
+import { Notice } from '@/components/ui/Notice';
+import { PageTitle } from '@/components/ui/PageTitle';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { spacing } from '@/constants/theme';
+import type { DueItem } from '@/domain/dueItems';
+import { DUE_PERIODS, groupDueItems, listRoundScaffoldIds } from '@/domain/dueSections';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { useSites, useToday } from '@/hooks/useSnapshot';
+import { useRefresh } from '@/hooks/useSyncStatus';
+import { useTheme } from '@/hooks/useTheme';
+import { useNotificationStore } from '@/stores/notificationStore';
 
 export function DueScreen() {
-  return <Screen header={<TabHeader />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const contentStyle = useContentStyle();
+  const { isRefreshing, onRefresh } = useRefresh();
+  const isPermissionDenied = useNotificationStore((state) => state.permission === 'denied');
+  const sites = useSites();
+  const today = useToday();
+  const itemsByPeriod = useMemo(() => groupDueItems(sites, today), [sites, today]);
+  const sections = DUE_PERIODS.map((key) => ({ key, data: itemsByPeriod[key] })).filter(
+    ({ data }) => data.length > 0,
+  );
+  const hasItems = sections.length > 0;
+
+  function startCheck(item: DueItem): void {
+    const scaffoldIds = listRoundScaffoldIds(itemsByPeriod.today, item);
+    navigation.navigate('DailyCheck', {
+      scaffoldId: item.overview.scaffold.id,
+      roundScaffoldIds: scaffoldIds.length > 1 ? scaffoldIds : undefined,
+    });
+  }
+
+  return (
+    <Screen header={<TabHeader />} isScrollable={false}>
+      <SectionList
+        testID="due-list"
+        sections={sections}
+        contentContainerStyle={contentStyle}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+          />
+        }
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <PageTitle title={t('common.tabs.due')} />
+            {isPermissionDenied && <PermissionNotice permission="notifications" />}
+            <ReminderRequestNotice />
+            {hasItems && sites.some((site) => !site.isDownloaded) && (
+              <Notice icon="cloud-download-outline" message={t('due.incomplete.notice')} />
+            )}
+            {hasItems && <DueCounts itemsByPeriod={itemsByPeriod} />}
+          </View>
+        }
+        ListEmptyComponent={DueEmptyState}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader isInList title={t(`due.period.${section.key}`)} />
+        )}
+        renderItem={({ item, index, section }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
+            <DueRow item={item} today={today} onStartCheck={startCheck} />
+          </ListGroupItem>
+        )}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -1,3 +1,22 @@
 import type { due as english } from '@/locales/en/due';
 
-export const due: typeof english = {};
+export const due: typeof english = {
+  period: { overdue: 'Überfällig', today: 'Heute', upcoming: 'Nächste 7 Tage' },
+  task: {
+    qualified_inspection: 'Prüfung',
+    before_use: 'Prüfung vor Nutzung',
+    after_block: 'Gesperrt, Prüfung nötig',
+    red_defect: 'Roter Mangel',
+    yellow_defect: 'Gelber Mangel',
+  },
+  allDone: {
+    title: 'Alles erledigt',
+    message: 'Nichts ist überfällig, und in den nächsten 7 Tagen wird nichts fällig.',
+  },
+  incomplete: {
+    title: 'Fristen noch nicht geladen',
+    message:
+      'Ihre Baustellen sind noch nicht vollständig auf diesem Telefon. Ziehen Sie zum Aktualisieren nach unten.',
+    notice: 'Einige Baustellen werden noch geladen. Ihre Fristen fehlen in dieser Liste.',
+  },
+};

@@ -1,4 +1,6 @@
 import type { DeviceServices } from '@/services/device/types';
+import { loadSnapshot } from '@/services/overviewService';
+import { clearNotifications, updateNotifications } from '@/services/reminders/notificationService';
 import { restoreSession } from '@/services/sessionService';
 
 import { synchronizeNow } from './syncLoop';
@@ -7,4 +9,10 @@ import { synchronizeNow } from './syncLoop';
 export async function runBackgroundSync(services: DeviceServices): Promise<void> {
   const account = await restoreSession(services);
   if (account) await synchronizeNow(account);
+  // A 401 during the sync ends the session, and reading it again waits for that.
+  if (!account || (await restoreSession(services)) === null) return clearNotifications(services.notifier);
+
+  await updateNotifications(account, services.notifier, await loadSnapshot(account), {
+    isInBackground: true,
+  });
 }

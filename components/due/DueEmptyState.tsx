@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useSites, useSnapshot } from '@/hooks/useSnapshot';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+/** Says "All done" only when the phone has every record. */
+export function DueEmptyState() {
+  const { t } = useTranslation();
+  const sites = useSites();
+  const hasSynced = useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
+  const hasSyncFailed = useSyncStatus((status) => status.syncError !== null);
+
+  if (!hasSynced || sites.some((site) => !site.isDownloaded)) {
+    if (!hasSyncFailed) return <LoadingState />;
+    return (
+      <EmptyState
+        illustration="error"
+        title={t('due.incomplete.title')}
+        message={t('due.incomplete.message')}
+      />
+    );
+  }
+  return (
+    <EmptyState illustration="allDone" title={t('due.allDone.title')} message={t('due.allDone.message')} />
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { PillButton } from '@/components/ui/PillButton';
+import { type Appearance, DEFECT_APPEARANCE } from '@/constants/statusAppearance';
+import { countDaysBetween } from '@/domain/calendarDate';
+import type { DueItem } from '@/domain/dueItems';
+import type { CalendarDate } from '@/types/records';
+import { formatShortDate } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/formatText';
+
+type DueRowProps = { item: DueItem; today: CalendarDate; onStartCheck: (item: DueItem) => void };
+
+function getAppearance({ kind, overview }: DueItem): Appearance {
+  if (kind === 'daily_check') return { icon: 'checkbox-outline', tone: 'accent' };
+  if (kind === 'red_defect') return DEFECT_APPEARANCE.red;
+  if (kind === 'yellow_defect') return DEFECT_APPEARANCE.yellow;
+  if (overview.status === 'released') return { icon: 'ribbon', tone: 'accent' };
+  return { icon: 'ribbon', tone: overview.status === 'overdue' ? 'overdue' : 'red' };
+}
+
+function formatTask(t: TFunction, { kind, overview }: DueItem): string | null {
+  if (kind === 'daily_check') return null;
+  if (kind === 'qualified_inspection' && overview.status === 'blocked') return t('due.task.after_block');
+  if (kind === 'qualified_inspection' && overview.status === 'erected_not_released')
+    return t('due.task.before_use');
+  return t(`due.task.${kind}`);
+}
+
+export function DueRow({ item, today, onStartCheck }: DueRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: scaffoldId, label } = item.overview.scaffold;
+
+  function renderTrailing() {
+    if (item.dueOn === today) return undefined;
+    if (item.dueOn > today) return null;
+    return (
+      <Pill tone="overdue" label={t('common.dayCount', { count: countDaysBetween(item.dueOn, today) })} />
+    );
+  }
+
+  return (
+    <ListRow
+      {...getAppearance(item)}
+      title={label}
+      subtitle={joinDetails(formatTask(t, item), item.site.name)}
+      value={item.dueOn > today ? formatShortDate(t, item.dueOn) : undefined}
+      trailing={renderTrailing()}
+      onPress={() => navigation.navigate('ScaffoldDetail', { scaffoldId })}
+      action={
+        item.kind === 'daily_check' && (
+          <PillButton
+            label={t('terms.inspectionKind.daily')}
+            aria-label={`${t('terms.inspectionKind.daily')}: ${label}`}
+            onPress={() => onStartCheck(item)}
+          />
+        )
+      }
+    />
+  );
+}
