@@ -1,10 +1,7 @@
 package apitest
 
 import (
-	"bytes"
 	"fmt"
-	"image"
-	"image/jpeg"
 	"maps"
 	"time"
 
@@ -89,19 +86,6 @@ func NewStormReport(siteID string, scaffoldIDs []string, overrides ...Object) Ob
 	return merge(NewPush(Object{
 		"site_id": siteID, "kind": "storm", "occurred_on": GetDate(0), "reported_at": time.Now(), "targets": targets,
 	}), overrides)
-}
-
-// NewJPEG returns a grey gradient of that size.
-func NewJPEG(width, height int) []byte {
-	picture := image.NewGray(image.Rect(0, 0, width, height))
-	for index := range picture.Pix {
-		picture.Pix[index] = uint8(index % width)
-	}
-	var content bytes.Buffer
-	if err := jpeg.Encode(&content, picture, nil); err != nil {
-		panic(fmt.Errorf("encode %d x %d JPEG: %w", width, height, err))
-	}
-	return content.Bytes()
 }
 
 // GetDate returns the UTC date dayOffset days from today.

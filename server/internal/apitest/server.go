@@ -120,3 +120,13 @@ func (s *Server) ExecuteSQL(t *testing.T, statement string, arguments ...any) in
 	require.NoError(t, connection.Close(t.Context()))
 	return int(tag.RowsAffected())
 }
+
+// WaitForRows polls until query selects exactly rowCount rows.
+func (s *Server) WaitForRows(t *testing.T, rowCount int, query string, arguments ...any) {
+	t.Helper()
+	connection := s.ConnectDatabase(t)
+	require.Eventually(t, func() bool {
+		tag, err := connection.Exec(t.Context(), query, arguments...)
+		return err == nil && int(tag.RowsAffected()) == rowCount
+	}, Timeout, PollInterval, "expected %d rows from %s", rowCount, query)
+}
