@@ -50,3 +50,8 @@ export const EVENT_APPEARANCE: Record<EventKind, Appearance> = {
   manual_block: TRAFFIC_LIGHT_APPEARANCE.red,
   unused_today: { tone: 'grey', icon: 'pause' },
 };
+
+export const UNSENT_APPEARANCE: Record<'pending' | 'failed', Appearance> = {
+  pending: { tone: 'accent', icon: 'cloud-upload-outline' },
+  failed: { tone: 'red', icon: 'alert-circle' },
+};

@@ -44,3 +44,8 @@ export function getMaxLoad(scaffoldClass: number): number {
 export function convertToKilogramsPerSquareMetre(loadKnM2: number): number {
   return Math.round(loadKnM2 * 100);
 }
+
+/** A width class is named after its least deck width in decimetres. */
+export function getMinWidthMetres(widthClass: WidthClass): number {
+  return Number(widthClass.slice(1)) / 10;
+}

@@ -2,6 +2,11 @@ import { StackActions } from '@react-navigation/native';
 
 import { CheckCalendarScreen } from '@/app/due/CheckCalendarScreen';
 import { OutboxScreen } from '@/app/sync/OutboxScreen';
+import { ScaffoldDetailScreen } from '@/app/scaffolds/ScaffoldDetailScreen';
+import { ScaffoldEditorScreen } from '@/app/scaffolds/ScaffoldEditorScreen';
+import { ReportEventScreen } from '@/app/sites/ReportEventScreen';
+import { SiteDetailScreen } from '@/app/sites/SiteDetailScreen';
+import { SiteEditorScreen } from '@/app/sites/SiteEditorScreen';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/stores/feedbackStore';
 
@@ -33,6 +38,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="Outbox" component={OutboxScreen} />
 
         {/* Sites and scaffolds */}
+        <Stack.Screen name="SiteDetail" component={SiteDetailScreen} />
+        <Stack.Screen name="SiteEditor" component={SiteEditorScreen} />
+        <Stack.Screen name="ScaffoldDetail" component={ScaffoldDetailScreen} />
+        <Stack.Screen name="ScaffoldEditor" component={ScaffoldEditorScreen} />
+        <Stack.Screen name="ReportEvent" component={ReportEventScreen} />
 
         {/* Inspections */}
 

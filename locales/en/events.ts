@@ -1,1 +1,50 @@
-export const events = {};
+export const events = {
+  title: 'Report event',
+  introduction: 'The selected scaffolds are blocked at once, until a qualified person inspects them.',
+  incomplete: 'This site is not fully loaded, so scaffolds may be missing from the list.',
+  kind: 'What happened?',
+  kindRequired: 'Choose what happened.',
+  otherReason: 'Another reason',
+  kindHint: {
+    storm: 'Strong wind, heavy snow or ice',
+    accident: 'A fall, or an impact by a vehicle or load',
+    modification: 'Parts were added, moved or removed',
+    extended_idle_period: 'Such as after a winter break',
+    manual_block: 'Describe it in the note',
+  },
+  note: 'Note',
+  noteRequired: 'Say why the scaffold must not be used.',
+  date: 'Date of the event',
+  scaffolds: 'Affected scaffolds',
+  allScaffolds: 'All scaffolds',
+  showMore: 'Show more scaffolds',
+  scaffoldRequired: 'Select at least one scaffold.',
+  block_one: 'Block {{count}} scaffold',
+  block_other: 'Block {{count}} scaffolds',
+  consequence_one: 'It reads “Do not use” until a qualified person inspects and releases it.',
+  consequence_other: 'They read “Do not use” until a qualified person inspects and releases each one.',
+  confirm: {
+    title_one: 'Block {{count}} scaffold?',
+    title_other: 'Block {{count}} scaffolds?',
+    online: 'The site’s team is notified.',
+    offline: 'You are offline, so warn your crew directly.',
+    action: 'Block now',
+  },
+  saved_one: '{{count}} scaffold blocked',
+  saved_other: '{{count}} scaffolds blocked',
+  empty: {
+    title: 'No scaffold to block',
+    message: 'An event blocks standing scaffolds, and this site has none.',
+  },
+  unused: {
+    description_one: 'Replaces {{count}} daily check',
+    description_other: 'Replaces {{count}} daily checks',
+    title: 'Not in use today?',
+    message_one:
+      'This is recorded in your name in place of today’s check of {{count}} scaffold. Anyone who does go up must still check it first.',
+    message_other:
+      'This is recorded in your name in place of today’s checks of {{count}} scaffolds. Anyone who does go up must still check first.',
+    confirm: 'Record it',
+    saved: 'Recorded as not in use today',
+  },
+};

@@ -1,0 +1,41 @@
+import { DailyCheckCard } from '@/components/calendar/DailyCheckCard';
+import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
+import { HistoryList } from '@/components/scaffolds/HistoryList';
+import { NextStepsCard } from '@/components/scaffolds/NextStepsCard';
+import { OpenDefectsSection } from '@/components/scaffolds/OpenDefectsSection';
+import { ScaffoldDataRow } from '@/components/scaffolds/ScaffoldDataRow';
+import { ScaffoldFooter } from '@/components/scaffolds/ScaffoldFooter';
+import { ScaffoldHeader } from '@/components/scaffolds/ScaffoldHeader';
+import { StatusBanner } from '@/components/scaffolds/StatusBanner';
+import { Screen } from '@/components/ui/Screen';
+import { isStanding } from '@/domain/siteSummary';
+import { useScaffold } from '@/hooks/useSnapshot';
+import type { ScreenProps } from '@/types/navigation';
+
+export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
+  const match = useScaffold(route.params.scaffoldId);
+  if (!match) return <UnavailableScreen />;
+  const { overview } = match;
+  const { site } = match.siteOverview;
+  const isReadOnly = site.archived || !isStanding(overview);
+  const isUsable = overview.status === 'released';
+  // On a scaffold that must not be used, the defects matter more than the checks and come first.
+  const dailyCheckCard = <DailyCheckCard overview={overview} site={site} />;
+
+  return (
+    <Screen
+      header={<ScaffoldHeader overview={overview} site={site} isReadOnly={isReadOnly} />}
+      footer={!isReadOnly && <ScaffoldFooter overview={overview} site={site} />}
+      isScrollable={false}
+    >
+      <HistoryList scaffold={overview.scaffold}>
+        <StatusBanner overview={overview} />
+        <NextStepsCard overview={overview} />
+        {isUsable && dailyCheckCard}
+        <OpenDefectsSection overview={overview} isReadOnly={isReadOnly} />
+        {!isUsable && dailyCheckCard}
+        <ScaffoldDataRow scaffold={overview.scaffold} />
+      </HistoryList>
+    </Screen>
+  );
+}

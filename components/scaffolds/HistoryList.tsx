@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { ListGroup, ListGroupItem } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { spacing } from '@/constants/theme';
+import type { ScaffoldFields } from '@/domain/overview';
+import { useContentStyle } from '@/hooks/useContentStyle';
+import { useScaffoldHistory } from '@/hooks/useScaffoldHistory';
+import { useRefresh } from '@/hooks/useSyncStatus';
+
+import { HistoryRow } from './HistoryRow';
+
+type HistoryListProps = {
+  scaffold: ScaffoldFields;
+  /** The part of the page above the history, which scrolls with it. */
+  children: ReactNode;
+};
+
+const INITIAL_ROW_COUNT = 6;
+
+export function HistoryList({ scaffold, children }: HistoryListProps) {
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle();
+  const { isRefreshing, onRefresh } = useRefresh();
+  const { phase, entries, loadMore, retry } = useScaffoldHistory(scaffold);
+
+  const emptyStates = {
+    loading: <LoadingState />,
+    failed: (
+      <Notice
+        tone="red"
+        message={t('scaffolds.history.failed')}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    ),
+    loaded: (
+      <ListGroup>
+        <ListRow
+          icon="time-outline"
+          tone="grey"
+          titleColor="textSecondary"
+          title={t('scaffolds.history.empty')}
+        />
+      </ListGroup>
+    ),
+  };
+
+  return (
+    <FlatList
+      data={entries}
+      keyExtractor={({ kind, record }) => `${kind}:${record.id}`}
+      renderItem={({ item, index }) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
+          <HistoryRow entry={item} />
+        </ListGroupItem>
+      )}
+      ListHeaderComponent={
+        <>
+          <View style={styles.header}>{children}</View>
+          <SectionHeader title={t('scaffolds.history.title')} isInList />
+        </>
+      }
+      ListEmptyComponent={emptyStates[phase]}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={7}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

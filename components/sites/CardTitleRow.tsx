@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+
+type CardTitleRowProps = { title: string; subtitle: string | null; leading?: ReactNode };
+
+/** The first row of a card that opens a site or a scaffold. */
+export function CardTitleRow({ title, subtitle, leading }: CardTitleRowProps) {
+  return (
+    <View style={styles.row}>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="small" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-forward" size={18} color="inputBorder" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: 1 },
+});

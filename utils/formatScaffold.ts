@@ -1,0 +1,27 @@
+import type { TFunction } from 'i18next';
+
+import type { DisplayStatus, ScaffoldFields } from '@/domain/overview';
+import { convertToKilogramsPerSquareMetre, getMaxLoad } from '@/domain/scaffoldClasses';
+import type { Configuration } from '@/types/records';
+
+import { joinDetails } from './formatText';
+
+/** Returns "Load class 3 · 200 kg/m² · W06". A scaffold without a load of its own has that of its class. */
+export function formatConfiguration(t: TFunction, configuration: Configuration): string {
+  const { scaffold_class, load_kn_m2, width_class } = configuration;
+  const kilograms = convertToKilogramsPerSquareMetre(load_kn_m2 ?? getMaxLoad(scaffold_class));
+  return joinDetails(`${t('terms.loadClass')} ${scaffold_class}`, `${kilograms} kg/m²`, width_class);
+}
+
+/** Returns "Façade scaffold · courtyard", or an empty text when the scaffold has neither type nor location. */
+export function formatScaffoldPlacement(
+  t: TFunction,
+  { scaffold_type, location_text }: ScaffoldFields,
+): string {
+  return joinDetails(scaffold_type && t(`terms.scaffoldType.${scaffold_type}`), location_text);
+}
+
+export function formatStatus(t: TFunction, status: DisplayStatus): string {
+  if (status === 'loading') return t('common.loading');
+  return status === 'archived' ? t('scaffolds.card.archived') : t(`terms.status.${status}`);
+}
