@@ -1,7 +1,6 @@
 import { Text, TextInput } from 'react-native';
 
 import { TEST_PHOTO_URI } from '@/dev/testing/testPhoto';
-import { TEST_PHOTO_URI } from '@/dev/testing/testPhoto';
 import type { DatePickerProps, DeviceServices, HtmlPreviewProps } from '@/services/device/types';
 
 import { createCoreStandIns, type CoreStandIns, type StandInOptions } from './coreServices';
