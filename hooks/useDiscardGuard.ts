@@ -1,8 +1,20 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { confirm } from '@/stores/feedbackStore';
+
+export function confirmDiscard(t: TFunction): Promise<boolean> {
+  return confirm({
+    title: t('common.discardDialog.title'),
+    message: t('common.discardDialog.message'),
+    confirmLabel: t('common.discardDialog.confirm'),
+    cancelLabel: t('common.discardDialog.cancel'),
+    icon: 'trash-outline',
+    isDestructive: true,
+  });
+}
 
 /**
  * Asks before the screen is left while `hasChanges`, also by Android's back button and the iOS swipe.
@@ -14,16 +26,7 @@ export function useDiscardGuard(hasChanges: boolean): { allowLeave: () => void }
   const isLeaveAllowed = useRef(false);
 
   async function confirmLeave(action: NavigationAction) {
-    const shouldLeave =
-      isLeaveAllowed.current ||
-      (await confirm({
-        title: t('common.discardDialog.title'),
-        message: t('common.discardDialog.message'),
-        confirmLabel: t('common.discardDialog.confirm'),
-        cancelLabel: t('common.discardDialog.cancel'),
-        icon: 'trash-outline',
-        isDestructive: true,
-      }));
+    const shouldLeave = isLeaveAllowed.current || (await confirmDiscard(t));
     if (shouldLeave) navigation.dispatch(action);
   }
 

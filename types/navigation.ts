@@ -51,7 +51,13 @@ export type RootStackParamList = {
 
   // Team and settings
   Team: { siteId: string };
+  InviteMember: { siteId: string };
   JoinSite: { code?: string } | undefined;
+  ProfileEditor: undefined;
+  PasswordEditor: undefined;
+  TemplateSites: undefined;
+  TemplateEditor: { siteId: string };
+  StoredData: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -64,9 +64,14 @@ export function formatTime(instant: string): string {
   return lightFormat(new Date(instant), 'HH:mm');
 }
 
+/** Returns "11.01.2027" in the device's time zone. */
+export function formatInstantDate(instant: string): string {
+  return formatDate(toCalendarDate(new Date(instant)));
+}
+
 /** Returns "11.01.2027, 07:11" in the device's time zone. */
 export function formatDateTime(instant: string): string {
-  return `${formatDate(toCalendarDate(new Date(instant)))}, ${formatTime(instant)}`;
+  return `${formatInstantDate(instant)}, ${formatTime(instant)}`;
 }
 
 /** Returns "Today, 07:11" or "Fri 08.01., 06:58" in the device's time zone. */

@@ -1,12 +1,20 @@
 import { StackActions } from '@react-navigation/native';
 
 import { CheckCalendarScreen } from '@/app/due/CheckCalendarScreen';
-import { OutboxScreen } from '@/app/sync/OutboxScreen';
 import { ScaffoldDetailScreen } from '@/app/scaffolds/ScaffoldDetailScreen';
 import { ScaffoldEditorScreen } from '@/app/scaffolds/ScaffoldEditorScreen';
+import { PasswordEditorScreen } from '@/app/settings/PasswordEditorScreen';
+import { ProfileEditorScreen } from '@/app/settings/ProfileEditorScreen';
+import { StoredDataScreen } from '@/app/settings/StoredDataScreen';
+import { TemplateEditorScreen } from '@/app/settings/TemplateEditorScreen';
+import { TemplateSitesScreen } from '@/app/settings/TemplateSitesScreen';
 import { ReportEventScreen } from '@/app/sites/ReportEventScreen';
 import { SiteDetailScreen } from '@/app/sites/SiteDetailScreen';
 import { SiteEditorScreen } from '@/app/sites/SiteEditorScreen';
+import { OutboxScreen } from '@/app/sync/OutboxScreen';
+import { InviteMemberScreen } from '@/app/team/InviteMemberScreen';
+import { JoinSiteScreen } from '@/app/team/JoinSiteScreen';
+import { TeamScreen } from '@/app/team/TeamScreen';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/stores/feedbackStore';
 
@@ -54,6 +62,14 @@ export function SignedInNavigator() {
         {/* Documents */}
 
         {/* Team and settings */}
+        <Stack.Screen name="Team" component={TeamScreen} />
+        <Stack.Screen name="JoinSite" component={JoinSiteScreen} />
+        <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
+        <Stack.Screen name="PasswordEditor" component={PasswordEditorScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="StoredData" component={StoredDataScreen} />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+        <Stack.Screen name="TemplateSites" component={TemplateSitesScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

@@ -38,7 +38,7 @@ export const auth: typeof english = {
   expired: {
     title: 'Bitte melden Sie sich erneut an',
     message:
-      'Ihre Sitzung ist beendet. Nicht gesendete Einträge warten auf diesem Handy, bis sich dasselbe Konto anmeldet.',
+      'Ihre Sitzung ist beendet. Nicht gesendete Einträge warten auf diesem Telefon, bis sich dasselbe Konto anmeldet.',
   },
   pendingLink: {
     invitation:
@@ -56,7 +56,7 @@ export const auth: typeof english = {
   code: {
     title: 'Sie haben Post',
     subtitle:
-      'Wir haben einen Link an {{email}} gesendet. Öffnen Sie ihn auf diesem Handy oder geben Sie den Code aus der E-Mail ein.',
+      'Wir haben einen Link an {{email}} gesendet. Öffnen Sie ihn auf diesem Telefon oder geben Sie den Code aus der E-Mail ein.',
     linkTitle: 'Mit Link anmelden',
     linkSubtitle: 'Der Code aus Ihrem Link ist unten eingetragen.',
     resetNote: 'Direkt nach der Anmeldung können Sie ein neues Passwort wählen.',
@@ -73,7 +73,7 @@ export const auth: typeof english = {
     title: 'Passwort wählen',
     missingSubtitle:
       'Sie sind angemeldet. Ein Passwort aus der Zeit vor der Bestätigung Ihrer Adresse gilt nicht mehr. Legen Sie eines fest, um sich ohne Link anzumelden.',
-    resetSubtitle: 'Sie sind angemeldet. Ein neues Passwort meldet Sie auf Ihren anderen Handys ab.',
+    resetSubtitle: 'Sie sind angemeldet. Ein neues Passwort meldet Sie auf Ihren anderen Telefonen ab.',
     submit: 'Passwort speichern',
     skip: 'Jetzt nicht',
     saved: 'Passwort gespeichert',

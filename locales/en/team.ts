@@ -1,1 +1,62 @@
-export const team = {};
+export const team = {
+  title: 'Team',
+  members: 'Members',
+  owner: 'Owner',
+  ownName: '{{name}} (you)',
+  offline: 'Inviting people and changing the team need a connection.',
+  readOnly: 'The owner and the site managers invite people and set their roles.',
+  role: {
+    action: 'Change role',
+    title: 'Role of {{name}}',
+    done: 'Role changed',
+  },
+  transfer: {
+    action: 'Transfer ownership',
+    title: 'Make {{name}} the owner?',
+    message:
+      'Only the owner can archive the site or hand it over, so you cannot undo this yourself. You stay on the team with your role.',
+    done: '{{name}} now owns the site',
+  },
+  remove: {
+    action: 'Remove from team',
+    title: 'Remove {{name}}?',
+    message: 'The site disappears from their phone. Their checks and inspections stay on record.',
+    done: '{{name}} was removed',
+  },
+  leave: {
+    action: 'Leave site',
+    title: 'Leave {{site}}?',
+    message:
+      'The site disappears from your phone, and you need a new invitation to return. Your checks and inspections stay on record.',
+    confirm: 'Leave',
+    done: 'You left the site',
+  },
+  invite: {
+    title: 'Invite member',
+    emailHint: 'The person does not need an account yet.',
+    submit: 'Send invitation',
+    sent: 'Invitation sent to {{email}}',
+    joined: '{{email}} is now on the team',
+  },
+  invitations: {
+    title: 'Pending invitations',
+    empty: 'Nobody is waiting to join',
+    validUntil: 'valid until {{date}}',
+    resend: 'Send again',
+    resendDescription: 'A new code replaces the old one',
+    revoke: 'Revoke invitation',
+    revokeDescription: 'The code stops working',
+    revoked: 'Invitation revoked',
+  },
+  join: {
+    open: 'Enter invitation code',
+    title: 'Join a site',
+    subtitle: 'Type the code from the invitation that was sent to {{email}}.',
+    linkSubtitle: 'You join as {{email}}. The team will see your name and company.',
+    label: 'Invitation code',
+    hint: 'It works once, for 14 days.',
+    submit: 'Join site',
+    offline: 'Joining a site needs a connection.',
+    done: 'You joined the site',
+  },
+};

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { useAccount } from '@/contexts/AccountContext';
+import { passwordFormSchema } from '@/domain/accountForms';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useProfile } from '@/hooks/useSnapshot';
+import { changePassword } from '@/services/authService';
+import { showToast } from '@/stores/feedbackStore';
+import type { ScreenProps } from '@/types/navigation';
+
+export function PasswordEditorScreen({ navigation }: ScreenProps<'PasswordEditor'>) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { email, has_password: hasPassword } = useProfile();
+  const form = useForm({
+    resolver: zodResolver(passwordFormSchema),
+    defaultValues: { current_password: '', new_password: '' },
+  });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { submit, isSubmitting, formError } = useFormSubmit(form, async (fields) => {
+    await changePassword(account, fields);
+    showToast(t('auth.password.saved'));
+    allowLeave();
+    navigation.goBack();
+  });
+  const title = t(hasPassword ? 'settings.password.change' : 'settings.password.set');
+
+  return (
+    <FormScreen
+      header={<Header title={title} subtitle={email} onClose={() => navigation.goBack()} />}
+      footer={
+        <Footer
+          primary={<Button label={t('auth.password.submit')} isBusy={isSubmitting} onPress={submit} />}
+        />
+      }
+    >
+      {formError ? (
+        <Notice tone="red" message={formError} />
+      ) : (
+        <OnlineOnlyNotice message={t('settings.password.offline')} />
+      )}
+      {hasPassword && (
+        <FormTextField
+          control={form.control}
+          name="current_password"
+          label={t('settings.password.current')}
+          hint={t('settings.password.currentHint')}
+          icon="lock-open-outline"
+          isPassword
+          autoComplete="current-password"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('new_password')}
+        />
+      )}
+      <FormTextField
+        {...NEW_PASSWORD_INPUT_PROPS}
+        control={form.control}
+        name="new_password"
+        label={t('auth.fields.newPassword')}
+        hint={t('auth.fields.passwordHint')}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <Notice icon="phone-portrait-outline" message={t('settings.password.note')} />
+    </FormScreen>
+  );
+}

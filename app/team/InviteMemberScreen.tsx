@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EMAIL_INPUT_PROPS } from '@/components/auth/inputProps';
+import { RoleField } from '@/components/auth/RoleField';
+import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
+import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
+import { Button } from '@/components/ui/Button';
+import { Footer } from '@/components/ui/Footer';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { useAccount } from '@/contexts/AccountContext';
+import { invitationFormSchema } from '@/domain/accountForms';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useSite } from '@/hooks/useSnapshot';
+import { inviteMember } from '@/services/teamService';
+import { showToast } from '@/stores/feedbackStore';
+import type { ScreenProps } from '@/types/navigation';
+
+export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMember'>) {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { siteId } = route.params;
+  const site = useSite(siteId)?.site;
+  const form = useForm({
+    resolver: zodResolver(invitationFormSchema),
+    defaultValues: { email: '', role: 'foreman' as const },
+  });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { submit, isSubmitting, formError } = useFormSubmit(
+    form,
+    async (invitation) => {
+      const { joined } = await inviteMember(account, siteId, invitation);
+      showToast(t(joined ? 'team.invite.joined' : 'team.invite.sent', { email: invitation.email }));
+      allowLeave();
+      navigation.goBack();
+    },
+    { already_member: 'email' },
+  );
+  if (!site) return <UnavailableScreen />;
+
+  return (
+    <FormScreen
+      header={
+        <Header title={t('team.invite.title')} subtitle={site.name} onClose={() => navigation.goBack()} />
+      }
+      footer={
+        <Footer
+          primary={
+            <Button
+              icon="paper-plane-outline"
+              label={t('team.invite.submit')}
+              isBusy={isSubmitting}
+              onPress={submit}
+            />
+          }
+        />
+      }
+    >
+      {formError ? (
+        <Notice tone="red" message={formError} />
+      ) : (
+        <OnlineOnlyNotice message={t('team.offline')} />
+      )}
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name="email"
+        label={t('auth.fields.email')}
+        placeholder={t('auth.fields.emailPlaceholder')}
+        hint={t('team.invite.emailHint')}
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <RoleField control={form.control} name="role" />
+    </FormScreen>
+  );
+}

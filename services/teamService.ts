@@ -1,0 +1,92 @@
+import type { Invitation, Role, Schemas } from '@/types/records';
+
+import type { Account } from './account';
+import { ApiError } from './api/apiError';
+import { listOutboxEntries } from './outboxService';
+import { synchronizeNow } from './sync/syncLoop';
+
+async function isSiteUnsent(account: Account, siteId: string): Promise<boolean> {
+  const entries = await listOutboxEntries(account);
+  return entries.some(({ mutation }) => mutation.kind === 'create_site' && mutation.recordId === siteId);
+}
+
+/** The server would answer 404 for a site that so far exists only on this phone. */
+async function sendSiteIfUnsent(account: Account, siteId: string): Promise<void> {
+  if (!(await isSiteUnsent(account, siteId))) return;
+  await synchronizeNow(account);
+  if (!(await isSiteUnsent(account, siteId))) return;
+  throw (
+    account.status.getState().syncError ??
+    new ApiError(`the server refused site ${siteId}`, null, { code: 'dependency_failed' })
+  );
+}
+
+export async function listInvitations(account: Account, siteId: string): Promise<Invitation[]> {
+  await sendSiteIfUnsent(account, siteId);
+  const { data } = await account.api.get<Schemas['InvitationList']>(`/sites/${siteId}/invitations`);
+  return data.invitations;
+}
+
+export async function inviteMember(
+  account: Account,
+  siteId: string,
+  body: Schemas['NewInvitation'],
+): Promise<Schemas['InvitationResult']> {
+  await sendSiteIfUnsent(account, siteId);
+  const { data } = await account.api.post<Schemas['InvitationResult']>(`/sites/${siteId}/members`, body);
+  void synchronizeNow(account);
+  return data;
+}
+
+export async function resendInvitation(
+  account: Account,
+  siteId: string,
+  invitationId: string,
+): Promise<void> {
+  await account.api.post(`/sites/${siteId}/invitations/${invitationId}/resend`);
+}
+
+export async function revokeInvitation(
+  account: Account,
+  siteId: string,
+  invitationId: string,
+): Promise<void> {
+  await account.api.delete(`/sites/${siteId}/invitations/${invitationId}`);
+}
+
+/** Resolves to the joined site's id, after the sync that downloads it. */
+export async function acceptInvitation(
+  account: Account,
+  body: Schemas['InvitationAcceptance'],
+): Promise<string> {
+  const { data } = await account.api.post<Schemas['AcceptedInvitation']>('/invitations/accept', body);
+  await synchronizeNow(account);
+  return data.site_id;
+}
+
+export async function changeMemberRole(
+  account: Account,
+  siteId: string,
+  userId: string,
+  role: Role,
+): Promise<void> {
+  await sendSiteIfUnsent(account, siteId);
+  await account.api.patch(`/sites/${siteId}/members/${userId}`, { role } satisfies Schemas['RoleChange']);
+  void synchronizeNow(account);
+}
+
+export async function removeMember(account: Account, siteId: string, userId: string): Promise<void> {
+  await account.api.delete(`/sites/${siteId}/members/${userId}`);
+  void synchronizeNow(account);
+}
+
+/** Sends waiting records first, since the server accepts none from a former member. */
+export async function leaveSite(account: Account, siteId: string): Promise<void> {
+  await synchronizeNow(account);
+  await removeMember(account, siteId, account.id);
+}
+
+export async function transferOwnership(account: Account, siteId: string, userId: string): Promise<void> {
+  await account.api.put(`/sites/${siteId}/owner`, { user_id: userId } satisfies Schemas['OwnershipTransfer']);
+  void synchronizeNow(account);
+}
