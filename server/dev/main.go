@@ -21,10 +21,7 @@ import (
 	"standfest/server/internal/config"
 )
 
-const (
-	tokenSecret           = "standfest-development-token-secret"
-	preflightCacheSeconds = 3600
-)
+const preflightCacheSeconds = 3600
 
 type devSettings struct {
 	// Host is empty by default, so that a phone on the same network can connect.
@@ -32,6 +29,7 @@ type devSettings struct {
 	Port           string     `env:"PORT" envDefault:"8080"`
 	DataDirectory  string     `env:"DATA_DIRECTORY" envDefault:"../.dev-data"`
 	MaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"6"`
+	TokenSecret    string     `env:"TOKEN_SECRET" envDefault:"standfest-development-token-secret"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
 }
 
@@ -57,7 +55,7 @@ func serveAPI() error {
 		DatabaseURL:            databaseURL,
 		MaxDatabaseConnections: settings.MaxConnections,
 		PhotoDirectory:         filepath.Join(settings.DataDirectory, "photos"),
-		TokenSecret:            tokenSecret,
+		TokenSecret:            settings.TokenSecret,
 		PasswordCost:           bcrypt.MinCost,
 		Clock:                  devclock.GetTime,
 		Logger:                 slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),

@@ -54,7 +54,7 @@ func OpenStorage(directory string) (*Storage, error) {
 	if err := syncDirectory(directory); err != nil {
 		return nil, fmt.Errorf("sync PHOTO_DIRECTORY: %w", err)
 	}
-	return &Storage{directory: directory, decodeBudget: semaphore.NewWeighted(decodeBudgetPixels)}, nil
+	return &Storage{directory: directory, decodeBudget: semaphore.NewWeighted(decodeBudgetBytes)}, nil
 }
 
 // IsObjectKey reports whether text has the form of a key that Save returns. Only such keys may be passed to Storage.
@@ -65,7 +65,7 @@ func IsObjectKey(text string) bool {
 // Save checks the image and returns once it is durable. The key includes the content's hash, so that a second upload
 // with other bytes cannot replace the first.
 func (s *Storage) Save(photoID uuid.UUID, content io.ReadSeeker) (File, error) {
-	if _, err := checkImage(content); err != nil {
+	if _, err := readHeader(content); err != nil {
 		return File{}, err
 	}
 	var file File

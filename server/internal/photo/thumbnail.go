@@ -9,6 +9,7 @@ import (
 	"io"
 	"io/fs"
 	"os"
+	"runtime/debug"
 
 	"golang.org/x/image/draw"
 
@@ -18,8 +19,10 @@ import (
 const (
 	thumbnailEdge    = 320
 	thumbnailQuality = 75
-	// decodeBudgetPixels bounds the memory of concurrent decoding: two photos from the app, or one larger image alone.
-	decodeBudgetPixels = 6_000_000
+	// decodeBudgetBytes is shared by concurrent decodes: two photos from the app, or one larger image alone.
+	decodeBudgetBytes = 18 << 20
+	// maxDecodeBytes fits a sequential colour image at the pixel limit.
+	maxDecodeBytes = 3 * maxPixelCount
 )
 
 // OpenThumbnail returns a photo's thumbnail, which it creates on first use. The caller closes it.
@@ -48,15 +51,26 @@ func (s *Storage) renderThumbnail(ctx context.Context, objectKey string) (image.
 		return nil, err
 	}
 	defer file.Close()
-	pixelCount, err := checkImage(file)
+	decodeBytes, err := estimateDecodeBytes(file)
 	if err != nil {
 		return nil, err
 	}
-	weight := min(pixelCount, decodeBudgetPixels)
+	if decodeBytes > maxDecodeBytes {
+		return nil, domain.Errorf(domain.CodeImageTooLarge, "decoding needs more than %d bytes; request the photo without thumbnail", maxDecodeBytes)
+	}
+	weight := min(decodeBytes, decodeBudgetBytes)
 	if err := s.decodeBudget.Acquire(ctx, weight); err != nil {
 		return nil, err
 	}
 	defer s.decodeBudget.Release(weight)
+	if decodeBytes > decodeBudgetBytes {
+		// Otherwise the next large image would be decoded beside this one's garbage.
+		defer debug.FreeOSMemory()
+	}
+	return decodeAndScale(file)
+}
+
+func decodeAndScale(file io.Reader) (image.Image, error) {
 	source, err := jpeg.Decode(file)
 	if err != nil {
 		return nil, domain.Errorf(domain.CodeInvalidImage, "the stored image cannot be decoded")

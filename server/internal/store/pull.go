@@ -1,11 +1,13 @@
 package store
 
 import (
+	"bufio"
 	"bytes"
 	"context"
 	"database/sql"
 	"encoding/json"
 	"fmt"
+	"io"
 	"time"
 
 	"github.com/google/uuid"
@@ -41,7 +43,9 @@ SELECT record.document FROM unnest(?::uuid[], ?::bigint[], ?::bigint[]) site (id
 ) record`
 
 // WriteSyncPage writes the JSON of the api.SyncPage that follows since. All of it comes from one snapshot.
-func (s *Store) WriteSyncPage(ctx context.Context, output *bytes.Buffer, userID uuid.UUID, since domain.Cursor) error {
+func (s *Store) WriteSyncPage(ctx context.Context, destination io.Writer, userID uuid.UUID, since domain.Cursor) error {
+	// A bufio.Writer keeps its first error, so only the last call needs a check.
+	output := bufio.NewWriter(destination)
 	return s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
 		plan, err := planPage(db, userID, since)
 		if err != nil {
@@ -62,11 +66,12 @@ func (s *Store) WriteSyncPage(ctx context.Context, output *bytes.Buffer, userID 
 		if err := writeRecordLists(db, output, plan); err != nil {
 			return err
 		}
-		return output.WriteByte('}')
+		output.WriteByte('}')
+		return output.Flush()
 	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
 }
 
-func writeRecordLists(db *gorm.DB, output *bytes.Buffer, plan pagePlan) error {
+func writeRecordLists(db *gorm.DB, output *bufio.Writer, plan pagePlan) error {
 	if len(plan.progress) == 0 {
 		output.WriteString(`,"sites":[],"scaffolds":[],"inspections":[],"defects":[],"events":[]`)
 		return nil
@@ -86,7 +91,7 @@ func writeRecordLists(db *gorm.DB, output *bytes.Buffer, plan pagePlan) error {
 }
 
 // writeDocumentList appends an object member that lists the JSON documents of query, without parsing them.
-func writeDocumentList(output *bytes.Buffer, field string, query *gorm.DB) error {
+func writeDocumentList(output *bufio.Writer, field string, query *gorm.DB) error {
 	rows, err := query.Rows()
 	if err != nil {
 		return fmt.Errorf("query %s: %w", field, err)
