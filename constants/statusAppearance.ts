@@ -1,7 +1,7 @@
 import type { DisplayStatus } from '@/domain/overview';
 import type { TrafficLight } from '@/domain/scaffoldStatus';
 import type { IconName } from '@/types/icon';
-import type { DefectColor, EventKind, InspectionResult } from '@/types/records';
+import type { AnswerValue, DefectColor, EventKind, InspectionResult } from '@/types/records';
 
 import type { Tone } from './theme';
 
@@ -54,4 +54,10 @@ export const EVENT_APPEARANCE: Record<EventKind, Appearance> = {
 export const UNSENT_APPEARANCE: Record<'pending' | 'failed', Appearance> = {
   pending: { tone: 'accent', icon: 'cloud-upload-outline' },
   failed: { tone: 'red', icon: 'alert-circle' },
+};
+
+export const ANSWER_APPEARANCE: Record<AnswerValue, Appearance> = {
+  yes: TRAFFIC_LIGHT_APPEARANCE.green,
+  no: { tone: 'red', icon: 'close' },
+  na: TRAFFIC_LIGHT_APPEARANCE.grey,
 };

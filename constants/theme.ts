@@ -15,6 +15,9 @@ export interface ToneColors {
 
 export const brandColors = { navy: '#11224e', orange: '#f87b1b', white: '#ffffff' } as const;
 
+/** Strokes on a photo, which look the same in both themes. */
+export const markupColors = { red: '#ff1f1f', yellow: '#ffe01a', white: '#ffffff' } as const;
+
 const { navy, orange, white } = brandColors;
 
 const sharedColors = {

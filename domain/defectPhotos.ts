@@ -1,6 +1,22 @@
-import type { Photo } from '@/types/records';
+import type { Photo, PhotoKind } from '@/types/records';
 
-/** Leaves out the originals of marked photos, the proof photos, and the photos of deleted accounts. */
+import type { OutboxEntry } from './mutations';
+
+export type UploadState = Photo['upload_state'] | 'failed';
+
+/** Leaves out the photos of deleted accounts. */
+export function listPhotos(photos: Photo[], kind: PhotoKind): Photo[] {
+  return photos.filter((photo) => photo.kind === kind && photo.upload_state !== 'deleted');
+}
+
 export function listEvidencePhotos(photos: Photo[]): Photo[] {
-  return photos.filter((photo) => photo.kind === 'evidence' && photo.upload_state !== 'deleted');
+  return listPhotos(photos, 'evidence');
+}
+
+/** A marked photo counts as uploaded only together with its original. */
+export function getUploadState(photo: Photo, defectPhotos: Photo[], outbox: OutboxEntry[]): UploadState {
+  const parts = defectPhotos.filter(({ id }) => id === photo.id || id === photo.original_photo_id);
+  if (outbox.some((entry) => entry.state === 'failed' && parts.some(({ id }) => id === entry.id)))
+    return 'failed';
+  return parts.some((part) => part.upload_state === 'pending') ? 'pending' : photo.upload_state;
 }

@@ -16,18 +16,43 @@ export function confirmDiscard(t: TFunction): Promise<boolean> {
   });
 }
 
+export interface DiscardGuardOptions {
+  /** Replaces the dialog's general message. */
+  message?: string;
+  /** Runs when the user has confirmed the discard. */
+  onDiscard?: () => void;
+  /** While set, going back calls it and stays on the screen, for a form with several steps. */
+  onStepBack?: () => void;
+}
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /**
  * Asks before the screen is left while `hasChanges`, also by Android's back button and the iOS swipe.
  * Call `allowLeave` after a successful save, then navigate.
  */
-export function useDiscardGuard(hasChanges: boolean): { allowLeave: () => void } {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  { message, onDiscard, onStepBack }: DiscardGuardOptions = {},
+): { allowLeave: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
 
   async function confirmLeave(action: NavigationAction) {
-    const shouldLeave = isLeaveAllowed.current || (await confirmDiscard(t));
-    if (shouldLeave) navigation.dispatch(action);
+    if (isLeaveAllowed.current) return navigation.dispatch(action);
+    if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) return onStepBack();
+    const shouldDiscard = await confirm({
+      title: t('common.discardDialog.title'),
+      message: message ?? t('common.discardDialog.message'),
+      confirmLabel: t('common.discardDialog.confirm'),
+      cancelLabel: t('common.discardDialog.cancel'),
+      icon: 'trash-outline',
+      isDestructive: true,
+    });
+    if (!shouldDiscard) return;
+    onDiscard?.();
+    navigation.dispatch(action);
   }
 
   usePreventRemove(hasChanges, ({ data }) => void confirmLeave(data.action));

@@ -23,7 +23,7 @@ export function saveDefect(
   account: Account,
   siteId: string,
   defect: Omit<NewDefect, 'created_at'>,
-  draftKey?: SaveOptions['draftKey'],
+  options?: Omit<SaveOptions, 'groupId'>,
 ): Promise<void> {
   const body = { ...defect, created_at: getCurrentInstant(account) };
   return enqueueMutations(
@@ -32,7 +32,7 @@ export function saveDefect(
       { kind: 'create_defect', siteId, recordId: body.client_id, body },
       ...buildUploads(siteId, body.client_id, body.photos),
     ],
-    { groupId: defect.inspection_id ?? undefined, draftKey },
+    { ...options, groupId: defect.inspection_id ?? undefined },
   );
 }
 

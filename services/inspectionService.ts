@@ -28,6 +28,8 @@ export interface InspectionInput {
   answers: Answer[];
   coordinates: Coordinates | null;
   remarks: string | null;
+  /** The day on which the questions were answered. Defaults to today. */
+  performedOn?: CalendarDate;
 }
 
 export interface QualifiedInspectionInput extends InspectionInput {
@@ -60,7 +62,7 @@ function saveInspection(
         configuration: getConfiguration(input.scaffold),
         answers: input.answers,
         remarks: input.remarks,
-        performed_on: await readToday(transaction, account),
+        performed_on: input.performedOn ?? (await readToday(transaction, account)),
         ...input.coordinates,
         ...(await buildKindFields(transaction)),
       };

@@ -11,6 +11,8 @@ export interface SaveOptions {
   groupId?: string;
   /** The draft that the save replaces. It is deleted in the same transaction. */
   draftKey?: string;
+  /** Runs in the same transaction, for a draft that refers to the saved record. */
+  updateDrafts?: (transaction: Transaction, mutations: Mutation[]) => Promise<void>;
 }
 
 export function listSiteIds(mutations: Mutation[]): string[] {
@@ -21,7 +23,7 @@ export function listSiteIds(mutations: Mutation[]): string[] {
 export function enqueueMutations(
   account: Account,
   buildMutations: (transaction: Transaction) => Promise<Mutation[]> | Mutation[],
-  { groupId, draftKey }: SaveOptions = {},
+  { groupId, draftKey, updateDrafts }: SaveOptions = {},
 ): Promise<void> {
   return commitChange(account, async (transaction) => {
     const mutations = await buildMutations(transaction);
@@ -32,6 +34,7 @@ export function enqueueMutations(
     }
     await rebuildLocalRecords(transaction, account.id, mutations);
     if (draftKey !== undefined) await deleteValue(transaction, 'drafts', draftKey);
+    await updateDrafts?.(transaction, mutations);
     return { siteIds: listSiteIds(mutations), isUserAction: true };
   });
 }

@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Finding } from '@/domain/checklistDraft';
+import type { DraftPhoto } from '@/domain/defectForm';
+
 export type TabParamList = {
   Sites: undefined;
   Due: undefined;
@@ -34,12 +37,18 @@ export type RootStackParamList = {
   InspectionDetail: { inspectionId: string };
 
   // Defects
-  /** `finding` names the checklist question that was answered with "no". */
   DefectEditor: {
     scaffoldId: string;
-    finding?: { inspectionId: string; questionKey: string; questionNumber: number };
+    finding?: Finding;
+    /** What `PhotoMarkup` returns. */
+    editedPhoto?: DraftPhoto;
+    /** Set when the app was killed while this screen had the camera open. */
+    isRestored?: boolean;
   };
   DefectDetail: { defectId: string };
+  DefectClosing: { defectId: string; isRestored?: boolean };
+  PhotoViewer: { defectId: string; photoId: string };
+  PhotoMarkup: { scaffoldId: string; photo: DraftPhoto };
 
   // Deadlines
   CheckCalendar: { scaffoldId: string };

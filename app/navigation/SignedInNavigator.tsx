@@ -1,6 +1,15 @@
 import { StackActions } from '@react-navigation/native';
 
+import { DefectClosingScreen } from '@/app/defects/DefectClosingScreen';
+import { DefectDetailScreen } from '@/app/defects/DefectDetailScreen';
+import { DefectEditorScreen } from '@/app/defects/DefectEditorScreen';
+import { PhotoMarkupScreen } from '@/app/defects/PhotoMarkupScreen';
+import { PhotoViewerScreen } from '@/app/defects/PhotoViewerScreen';
 import { CheckCalendarScreen } from '@/app/due/CheckCalendarScreen';
+import { DailyCheckScreen } from '@/app/inspections/DailyCheckScreen';
+import { DailyRoundSummaryScreen } from '@/app/inspections/DailyRoundSummaryScreen';
+import { InspectionDetailScreen } from '@/app/inspections/InspectionDetailScreen';
+import { QualifiedInspectionScreen } from '@/app/inspections/QualifiedInspectionScreen';
 import { ScaffoldDetailScreen } from '@/app/scaffolds/ScaffoldDetailScreen';
 import { ScaffoldEditorScreen } from '@/app/scaffolds/ScaffoldEditorScreen';
 import { PasswordEditorScreen } from '@/app/settings/PasswordEditorScreen';
@@ -18,6 +27,7 @@ import { TeamScreen } from '@/app/team/TeamScreen';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/stores/feedbackStore';
 
+import { InterruptedPickRestorer } from './InterruptedPickRestorer';
 import { type LinkOpener, NavigationRoot, Stack } from './NavigationRoot';
 import { TabNavigator } from './TabNavigator';
 
@@ -53,8 +63,20 @@ export function SignedInNavigator() {
         <Stack.Screen name="ReportEvent" component={ReportEventScreen} />
 
         {/* Inspections */}
+        <Stack.Screen name="DailyCheck" component={DailyCheckScreen} />
+        <Stack.Screen name="DailyRoundSummary" component={DailyRoundSummaryScreen} />
+        <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+        <Stack.Screen name="QualifiedInspection" component={QualifiedInspectionScreen} />
 
         {/* Defects */}
+        <Stack.Screen name="DefectClosing" component={DefectClosingScreen} />
+        <Stack.Screen name="DefectDetail" component={DefectDetailScreen} />
+        <Stack.Screen name="DefectEditor" component={DefectEditorScreen} />
+        {/* The iOS back swipe would compete with drawing and panning. */}
+        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+          <Stack.Screen name="PhotoMarkup" component={PhotoMarkupScreen} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        </Stack.Group>
 
         {/* Deadlines */}
         <Stack.Screen name="CheckCalendar" component={CheckCalendarScreen} />
@@ -71,6 +93,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplateSites" component={TemplateSitesScreen} />
       </Stack.Navigator>
+      <InterruptedPickRestorer />
     </NavigationRoot>
   );
 }

@@ -12,6 +12,7 @@ import type { DeviceServices, ServerConnection } from '@/services/device/types';
 
 import { canvasImageEncoder, choosePhotoFiles } from './photos';
 import type { PreviewState } from './previewState';
+import { canvasViewCapturer } from './viewCapturer';
 import { DatePicker, HtmlPreview } from './views';
 
 function loadSqlJs() {
@@ -42,6 +43,7 @@ export function createBrowserServices(
     clock,
     createUuid: () => crypto.randomUUID(),
     imageEncoder: canvasImageEncoder,
+    viewCapturer: canvasViewCapturer,
     views: { DatePicker, HtmlPreview, QrScanner: createScannerStandIn(settings) },
   };
   return { services, device: recording.device, disk };

@@ -47,6 +47,7 @@ export function createDeviceStandIns(
     ...core,
     ...services,
     imageEncoder: { encodeJpeg: async (sourceUri) => sourceUri },
+    viewCapturer: { captureJpeg: async () => TEST_PHOTO_URI },
     views: { DatePicker, HtmlPreview, QrScanner: createScannerStandIn(settings) },
     device,
   };

@@ -17,6 +17,7 @@ import { shareSheet } from './shareSheet';
 import { systemApps } from './systemApps';
 import { tokenStore } from './tokenStore';
 import type { DeviceServices, ServerConnection } from './types';
+import { viewCapturer } from './viewCapturer';
 
 export function createDeviceServices(server: ServerConnection): DeviceServices {
   return {
@@ -28,6 +29,7 @@ export function createDeviceServices(server: ServerConnection): DeviceServices {
     createUuid: randomUUID,
     photoPicker,
     imageEncoder,
+    viewCapturer,
     location: locationProvider,
     notifier: createNotifier(),
     links: linkSource,

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { CalendarDate, Coordinates } from '@/types/records';
 
@@ -63,6 +64,11 @@ export interface PhotoPicker {
 export interface ImageEncoder {
   /** Writes an upright temporary JPEG without metadata, never enlarged, and resolves to its URI. */
   encodeJpeg(sourceUri: string, maxEdgePixels: number, quality: number): Promise<string>;
+}
+
+export interface ViewCapturer {
+  /** Writes `view` as a temporary JPEG of its size in device pixels, and resolves to its URI. */
+  captureJpeg(view: View): Promise<string>;
 }
 
 export type LocationResult =
@@ -182,6 +188,7 @@ export interface CoreServices {
 export interface DeviceServices extends CoreServices {
   photoPicker: PhotoPicker;
   imageEncoder: ImageEncoder;
+  viewCapturer: ViewCapturer;
   location: LocationProvider;
   notifier: Notifier;
   links: LinkSource;

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
+import { Pill } from '@/components/ui/Pill';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Appearance } from '@/constants/statusAppearance';
+import { spacing } from '@/constants/theme';
+import { getUploadState, listPhotos, type UploadState } from '@/domain/defectPhotos';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import type { Defect, Photo } from '@/types/records';
+
+const UPLOAD_APPEARANCE: Record<UploadState, Appearance> = {
+  pending: { tone: 'accent', icon: 'cloud-upload-outline' },
+  uploaded: { tone: 'grey', icon: 'cloud-done-outline' },
+  failed: { tone: 'red', icon: 'alert-circle' },
+  deleted: { tone: 'grey', icon: 'trash-outline' },
+};
+
+type PhotoTileProps = { defect: Defect; photo: Photo; label: string };
+
+function PhotoTile({ defect, photo, label }: PhotoTileProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const state = useSnapshot(({ outbox }) => getUploadState(photo, defect.photos, outbox));
+  return (
+    <View style={styles.tile}>
+      <Touchable
+        aria-label={label}
+        onPress={() => navigation.navigate('PhotoViewer', { defectId: defect.id, photoId: photo.id })}
+      >
+        <PhotoThumbnail photo={photo} />
+      </Touchable>
+      <Pill {...UPLOAD_APPEARANCE[state]} label={t(`terms.uploadState.${state}`)} />
+    </View>
+  );
+}
+
+/** The defect's photos with their upload states. With a proof photo they stand as before and after. */
+export function DefectPhotos({ defect }: { defect: Defect }) {
+  const { t } = useTranslation();
+
+  function renderTiles(kind: 'evidence' | 'proof') {
+    return listPhotos(defect.photos, kind).map((photo, index) => (
+      <PhotoTile
+        key={photo.id}
+        defect={defect}
+        photo={photo}
+        label={`${t(`terms.photoKind.${kind}`)} ${index + 1}`}
+      />
+    ));
+  }
+
+  const evidenceTiles = renderTiles('evidence');
+  const proofTiles = renderTiles('proof');
+  if (proofTiles.length === 0) {
+    if (evidenceTiles.length === 0) return null;
+    return (
+      <>
+        <SectionHeader title={t('defects.photos.label')} count={evidenceTiles.length} />
+        <PhotoGrid columnCount={2}>{evidenceTiles}</PhotoGrid>
+      </>
+    );
+  }
+  return (
+    <PhotoGrid columnCount={2}>
+      <View style={styles.column}>
+        <SectionHeader title={t('defects.photos.before')} />
+        {evidenceTiles.length > 0 ? (
+          evidenceTiles
+        ) : (
+          <Text variant="small" color="textSecondary">
+            {t('defects.photos.none')}
+          </Text>
+        )}
+      </View>
+      <View style={styles.column}>
+        <SectionHeader title={t('defects.photos.after')} />
+        {proofTiles}
+      </View>
+    </PhotoGrid>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: 6 },
+  column: { gap: spacing.md },
+});
