@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { DueCounts } from '@/components/due/DueCounts';
 import { DueEmptyState } from '@/components/due/DueEmptyState';
 import { DueRow } from '@/components/due/DueRow';
 import { ReminderRequestNotice } from '@/components/due/ReminderRequestNotice';
 import { TabHeader } from '@/components/navigation/TabHeader';
+import { SyncNotices } from '@/components/sync/SyncNotices';
 import { ListGroupItem } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -20,13 +21,11 @@ import { DUE_PERIODS, groupDueItems, listRoundScaffoldIds } from '@/domain/dueSe
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useSites, useToday } from '@/hooks/useSnapshot';
 import { useRefresh } from '@/hooks/useSyncStatus';
-import { useTheme } from '@/hooks/useTheme';
 import { useNotificationStore } from '@/stores/notificationStore';
 
 export function DueScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const contentStyle = useContentStyle();
   const { isRefreshing, onRefresh } = useRefresh();
   const isPermissionDenied = useNotificationStore((state) => state.permission === 'denied');
@@ -49,22 +48,17 @@ export function DueScreen() {
   return (
     <Screen header={<TabHeader />} isScrollable={false}>
       <SectionList
-        testID="due-list"
         sections={sections}
         contentContainerStyle={contentStyle}
         stickySectionHeadersEnabled={false}
         initialNumToRender={14}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-          />
-        }
+        windowSize={7}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
         ListHeaderComponent={
           <View style={styles.header}>
             <PageTitle title={t('common.tabs.due')} />
+            <SyncNotices />
             {isPermissionDenied && <PermissionNotice permission="notifications" />}
             <ReminderRequestNotice />
             {hasItems && sites.some((site) => !site.isDownloaded) && (

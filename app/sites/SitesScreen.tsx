@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderRequestNotice } from '@/components/due/ReminderRequestNotice';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { ScaffoldCard } from '@/components/scaffolds/ScaffoldCard';
 import { type CardSection, CardSectionList } from '@/components/sites/CardSectionList';
@@ -116,6 +117,7 @@ export function SitesScreen() {
             <SyncNotices />
             {header}
             <DownloadProgressCard />
+            <ReminderRequestNotice />
           </>
         }
         empty={hasSites ? <NoResultsState /> : <NoSitesState />}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { PillButton } from '@/components/ui/PillButton';
+import { Text } from '@/components/ui/Text';
 import { type Appearance, DEFECT_APPEARANCE } from '@/constants/statusAppearance';
 import { countDaysBetween } from '@/domain/calendarDate';
 import type { DueItem } from '@/domain/dueItems';
@@ -60,6 +61,12 @@ export function DueRow({ item, today, onStartCheck }: DueRowProps) {
           />
         )
       }
-    />
+    >
+      {item.defect && (
+        <Text variant="small" numberOfLines={2}>
+          {item.defect.description}
+        </Text>
+      )}
+    </ListRow>
   );
 }

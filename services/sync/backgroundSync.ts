@@ -1,4 +1,5 @@
 import type { DeviceServices } from '@/services/device/types';
+import { applyStoredLanguage } from '@/services/languageService';
 import { loadSnapshot } from '@/services/overviewService';
 import { clearNotifications, updateNotifications } from '@/services/reminders/notificationService';
 import { restoreSession } from '@/services/sessionService';
@@ -12,6 +13,7 @@ export async function runBackgroundSync(services: DeviceServices): Promise<void>
   // A 401 during the sync ends the session, and reading it again waits for that.
   if (!account || (await restoreSession(services)) === null) return clearNotifications(services.notifier);
 
+  await applyStoredLanguage(account);
   await updateNotifications(account, services.notifier, await loadSnapshot(account), {
     isInBackground: true,
   });
