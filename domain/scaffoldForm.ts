@@ -24,7 +24,7 @@ function isPhoneNumber(text: string): boolean {
 const loadSchema = z
   .string()
   .transform(parseLoad)
-  .refine((load) => load === null || load > 0, 'scaffolds.editor.loadInvalid');
+  .refine((load) => load === null || load > 0, { error: 'scaffolds.editor.loadInvalid', abort: true });
 
 export const scaffoldFormSchema = z
   .object({

@@ -96,7 +96,7 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
     }
   }
 
-  // An invalid text field is focused by the form, but the class chips cannot take the focus.
+  // An invalid text field is focused by the form, but the class buttons cannot take the focus.
   function revealClassError(errors: FieldErrors<ScaffoldFormInput>) {
     if (errors.scaffold_class) scrollRef.current?.scrollTo({ y: 0 });
   }

@@ -14,6 +14,7 @@ import { SiteCard } from '@/components/sites/SiteCard';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { PillButton } from '@/components/ui/PillButton';
 import { Screen } from '@/components/ui/Screen';
@@ -22,7 +23,7 @@ import { spacing } from '@/constants/theme';
 import type { SiteOverview } from '@/domain/overview';
 import { filterSites, type ScaffoldMatch, searchScaffolds } from '@/domain/siteSearch';
 import { isStanding, sortSites } from '@/domain/siteSummary';
-import { useSites } from '@/hooks/useSnapshot';
+import { useSites, useSnapshot } from '@/hooks/useSnapshot';
 import { joinDetails } from '@/utils/formatText';
 
 type Item = SiteOverview | ScaffoldMatch;
@@ -42,6 +43,7 @@ export function SitesScreen() {
   const sites = useSites();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const hasSynced = useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
   const hasSites = sites.length > 0;
 
   const sections = useMemo((): CardSection<Item>[] => {
@@ -116,6 +118,9 @@ export function SitesScreen() {
           <>
             <SyncNotices />
             {header}
+            {hasSites && !hasSynced && (
+              <Notice icon="cloud-offline-outline" message={t('sites.download.onlyLocal')} />
+            )}
             <DownloadProgressCard />
             <ReminderRequestNotice />
           </>

@@ -1,10 +1,10 @@
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
+import { SegmentRow } from '@/components/ui/SegmentRow';
 import { SelectField } from '@/components/ui/SelectField';
 import {
   convertToKilogramsPerSquareMetre,
@@ -24,8 +24,6 @@ type ConfigurationFieldsProps = {
   releasedConfiguration: Configuration | null;
 };
 
-const CLASS_OPTIONS = SCAFFOLD_CLASSES.map((value) => ({ value, label: String(value) }));
-
 export function ConfigurationFields({ form, releasedConfiguration }: ConfigurationFieldsProps) {
   const { t } = useTranslation();
   const { control, setValue } = form;
@@ -43,6 +41,12 @@ export function ConfigurationFields({ form, releasedConfiguration }: Configurati
       width_class,
     });
 
+  const classSegments = SCAFFOLD_CLASSES.map((value) => ({
+    value,
+    label: String(value),
+    detail: formatDecimal(t, getMaxLoad(value)),
+  }));
+
   function selectClass(selectedClass: number) {
     if (selectedClass === scaffold_class) return;
     const options = { shouldDirty: true, shouldValidate: true };
@@ -56,12 +60,17 @@ export function ConfigurationFields({ form, releasedConfiguration }: Configurati
         control={control}
         name="scaffold_class"
         render={({ field, fieldState }) => (
-          <Field label={t('terms.loadClass')} labelDetail="DIN EN 12811-1" error={fieldState.error?.message}>
-            <ChipGroup
+          <Field
+            label={t('terms.loadClass')}
+            labelDetail={t('scaffolds.editor.classDetail')}
+            error={fieldState.error?.message}
+          >
+            <SegmentRow
               label={t('terms.loadClass')}
-              options={CLASS_OPTIONS}
-              value={field.value}
-              onChange={selectClass}
+              role="radio"
+              segments={classSegments}
+              isSelected={(value) => value === field.value}
+              onPress={selectClass}
             />
           </Field>
         )}

@@ -23,6 +23,7 @@ export function ScaffoldDataRow({ scaffold }: { scaffold: ScaffoldFields }) {
     .filter(Boolean)
     .join('\n');
   const facts = [
+    { label: t('scaffolds.editor.label'), value: scaffold.label },
     { label: t('scaffolds.data.placement'), value: placement },
     { label: t('scaffolds.data.configuration'), value: configuration },
     { label: t('scaffolds.editor.restrictions'), value: scaffold.usage_restrictions },

@@ -46,6 +46,7 @@ export function ScaffoldHeader({ overview, site, isReadOnly }: ScaffoldHeaderPro
   if (status !== 'loading') {
     actions.push({
       label: t('scaffolds.printTag'),
+      description: status === 'released' ? undefined : t('scaffolds.printSignHint'),
       icon: 'print-outline',
       onPress: () => navigation.navigate('PrintTags', params),
     });

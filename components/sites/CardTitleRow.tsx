@@ -13,7 +13,7 @@ export function CardTitleRow({ title, subtitle, leading }: CardTitleRowProps) {
     <View style={styles.row}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={4}>
           {title}
         </Text>
         {subtitle ? (

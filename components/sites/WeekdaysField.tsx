@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipGroup';
 import { Field } from '@/components/ui/Field';
+import { SegmentRow } from '@/components/ui/SegmentRow';
 import { formatWeekday } from '@/utils/formatDate';
 
 type WeekdaysFieldProps = { value: number[]; onChange: (value: number[]) => void; error?: string };
@@ -19,18 +18,17 @@ export function WeekdaysField({ value, onChange, error }: WeekdaysFieldProps) {
 
   return (
     <Field label={label} hint={t('sites.editor.weekdaysHint')} error={error}>
-      <ChipRow label={label}>
-        {ISO_WEEKDAYS.map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={formatWeekday(t, day, 'short')}
-            aria-label={formatWeekday(t, day, 'long')}
-            isSelected={value.includes(day)}
-            onPress={() => toggleWeekday(day)}
-          />
-        ))}
-      </ChipRow>
+      <SegmentRow
+        label={label}
+        role="checkbox"
+        segments={ISO_WEEKDAYS.map((day) => ({
+          value: day,
+          label: formatWeekday(t, day, 'narrow'),
+          name: formatWeekday(t, day, 'long'),
+        }))}
+        isSelected={(day) => value.includes(day)}
+        onPress={toggleWeekday}
+      />
     </Field>
   );
 }

@@ -4,6 +4,7 @@ export const scaffolds: typeof english = {
   add: 'Neues Gerüst',
   edit: 'Gerüst bearbeiten',
   printTag: 'Kennzeichnung drucken',
+  printSignHint: 'Das Schild „Zutritt verboten“ für den Zugang',
   callErector: 'Gerüstersteller anrufen',
   callFailed: 'Dieses Gerät kann den Anruf nicht starten. Wählen Sie die Nummer an einem anderen Telefon.',
   card: {
@@ -87,6 +88,7 @@ export const scaffolds: typeof english = {
     newTitle: 'Neues Gerüst',
     label: 'Bezeichnung',
     labelPlaceholder: 'Zum Beispiel „Westfassade“',
+    classDetail: 'DIN EN 12811-1, in kN/m²',
     classRequired: 'Wählen Sie die Lastklasse.',
     load: 'Zulässige Last',
     loadHint: 'Diese Klasse erlaubt bis zu {{load}} kN/m² ({{kilograms}} kg/m²). Sie können den Wert senken.',

@@ -39,6 +39,8 @@ export const sites: typeof english = {
   download: {
     loading: 'Ihre Baustellen werden geladen …',
     progress: 'Einträge werden geladen: {{percent}} %',
+    onlyLocal:
+      'Diese Baustellen wurden auf diesem Telefon angelegt. Weitere erscheinen, sobald der Server erreichbar ist.',
     failedTitle: 'Baustellen noch nicht geladen',
     failedMessage:
       'Sie erscheinen, sobald der Server erreichbar ist. Sie können auf diesem Telefon schon eine Baustelle anlegen.',

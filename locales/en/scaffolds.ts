@@ -2,6 +2,7 @@ export const scaffolds = {
   add: 'Add scaffold',
   edit: 'Edit scaffold',
   printTag: 'Print tag',
+  printSignHint: 'The “Do not use” sign for its access',
   callErector: 'Call the erector',
   callFailed: 'This device cannot place the call. Dial the number on another phone.',
   card: {
@@ -84,6 +85,7 @@ export const scaffolds = {
     newTitle: 'New scaffold',
     label: 'Label',
     labelPlaceholder: 'Such as “West façade”',
+    classDetail: 'DIN EN 12811-1, in kN/m²',
     classRequired: 'Choose the load class.',
     load: 'Permitted load',
     loadHint: 'This class allows up to {{load}} kN/m² ({{kilograms}} kg/m²). You can lower it.',

@@ -37,6 +37,7 @@ export const sites = {
   download: {
     loading: 'Loading your sites…',
     progress: 'Loading records: {{percent}}%',
+    onlyLocal: 'These sites were created on this phone. Any others appear once the server can be reached.',
     failedTitle: 'Your sites are not loaded yet',
     failedMessage:
       'They appear as soon as the server can be reached. You can already create a site on this phone.',
