@@ -34,5 +34,12 @@ export function DueCounts({ itemsByPeriod }: { itemsByPeriod: Record<DuePeriod, 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 10, borderRadius: radius.card },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '27%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+  },
 });

@@ -55,7 +55,7 @@ export function DueRow({ item, today, onStartCheck }: DueRowProps) {
       action={
         item.kind === 'daily_check' && (
           <PillButton
-            label={t('terms.inspectionKind.daily')}
+            label={t('due.startCheck')}
             aria-label={`${t('terms.inspectionKind.daily')}: ${label}`}
             onPress={() => onStartCheck(item)}
           />

@@ -1,4 +1,6 @@
 import { buildScaffoldLink, DUE_LINK } from '@/domain/appLinks';
+import { getDailyQuestions } from '@/domain/checklists';
+import type { Answer } from '@/types/records';
 
 import { captureScreen, expect, test } from '../support/fixtures';
 
@@ -46,7 +48,7 @@ test('accessibility: empty due list', async ({ api, openPhone, t }) => {
   await captureScreen(phone.page, 'due-all-done');
 });
 
-test('accessibility: check calendar', async ({ api, openPhone, setTime, t }) => {
+test('accessibility: check calendar', async ({ api, openPhone, setTime, t, language }) => {
   await setTime('2027-03-01T06:40+01:00');
   const account = await api.createAccount();
   const roofer = await api.createAccount({ role: 'foreman', company: 'Dachdeckerei Hoffmann & Söhne GmbH' });
@@ -62,9 +64,9 @@ test('accessibility: check calendar', async ({ api, openPhone, setTime, t }) => 
   await account.reportEvent(scaffold, 'unused_today');
   await setTime('2027-03-15T06:58+01:00');
   const defect = await account.createDefect(scaffold, { color: 'green', photos: [] });
-  const answers = [
-    { key: 'tidiness', text: 'Are the decks clear?', value: 'no' as const, defect_id: defect.id },
-  ];
+  const answers = getDailyQuestions(null, language).map(({ key, text }, index): Answer =>
+    index === 0 ? { key, text, value: 'no', defect_id: defect.id } : { key, text, value: 'yes' },
+  );
   await account.createDailyCheck(scaffold, { result: 'defects', answers });
   await setTime('2027-03-16T07:20+01:00');
   await roofer.createDailyCheck(scaffold);

@@ -2,6 +2,7 @@ import type { due as english } from '@/locales/en/due';
 
 export const due: typeof english = {
   period: { overdue: 'Überfällig', today: 'Heute', upcoming: 'Nächste 7 Tage' },
+  startCheck: 'Kontrolle',
   task: {
     qualified_inspection: 'Prüfung',
     before_use: 'Prüfung vor Nutzung',

@@ -1,5 +1,6 @@
 export const due = {
   period: { overdue: 'Overdue', today: 'Today', upcoming: 'Next 7 days' },
+  startCheck: 'Daily check',
   task: {
     qualified_inspection: 'Inspection',
     before_use: 'Inspection before use',
