@@ -49,7 +49,7 @@ export function MonthGrid({ days, today, selectedDate, onSelect }: MonthGridProp
 
   return (
     <View role="radiogroup" aria-label={t('calendar.title')}>
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
+      <View aria-hidden style={styles.week}>
         {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
           <Text key={index} variant="captionBold" color="textSecondary" align="center" style={styles.cell}>
             {formatWeekday(t, index + 1, 'narrow')}
@@ -66,8 +66,7 @@ export function MonthGrid({ days, today, selectedDate, onSelect }: MonthGridProp
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  weekdays: { paddingBottom: spacing.xs },
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', paddingBottom: spacing.xs },
   cell: { width: `${100 / DAYS_PER_WEEK}%` },
   day: {
     alignItems: 'center',
