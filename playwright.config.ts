@@ -1,10 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
+import type { ContractOptions } from './e2e/contract/fixtures';
+import { contractProjects } from './e2e/contract/projects';
 import { baseConfig, createTourProject } from './e2e/support/baseConfig';
 
-export default defineConfig(baseConfig, {
+export default defineConfig<object, ContractOptions>(baseConfig, {
   projects: [
-    { name: 'contract', testDir: 'e2e/contract' },
+    ...contractProjects,
     { name: 'scenarios', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: 'contract/**' },
     createTourProject('en', 'light', 390),
     createTourProject('de', 'dark', 360),
