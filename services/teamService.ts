@@ -1,3 +1,4 @@
+import type { OutboxEntry } from '@/domain/mutations';
 import type { Invitation, Role, Schemas } from '@/types/records';
 
 import type { Account } from './account';
@@ -5,19 +6,23 @@ import { ApiError } from './api/apiError';
 import { listOutboxEntries } from './outboxService';
 import { synchronizeNow } from './sync/syncLoop';
 
-async function isSiteUnsent(account: Account, siteId: string): Promise<boolean> {
-  const entries = await listOutboxEntries(account);
-  return entries.some(({ mutation }) => mutation.kind === 'create_site' && mutation.recordId === siteId);
+/** Syncs when an outbox entry matches, and rejects when one is still unsent afterwards. */
+async function sendEntries(account: Account, isMatch: (entry: OutboxEntry) => boolean): Promise<void> {
+  if (!(await listOutboxEntries(account)).some(isMatch)) return;
+  await synchronizeNow(account);
+  const unsentEntry = (await listOutboxEntries(account)).find(isMatch);
+  if (!unsentEntry) return;
+  throw (
+    account.status.getState().syncError ??
+    new ApiError(`outbox entry ${unsentEntry.id} was not accepted`, null, { code: 'dependency_failed' })
+  );
 }
 
 /** The server would answer 404 for a site that so far exists only on this phone. */
-async function sendSiteIfUnsent(account: Account, siteId: string): Promise<void> {
-  if (!(await isSiteUnsent(account, siteId))) return;
-  await synchronizeNow(account);
-  if (!(await isSiteUnsent(account, siteId))) return;
-  throw (
-    account.status.getState().syncError ??
-    new ApiError(`the server refused site ${siteId}`, null, { code: 'dependency_failed' })
+function sendSiteIfUnsent(account: Account, siteId: string): Promise<void> {
+  return sendEntries(
+    account,
+    ({ mutation }) => mutation.kind === 'create_site' && mutation.recordId === siteId,
   );
 }
 
@@ -82,7 +87,7 @@ export async function removeMember(account: Account, siteId: string, userId: str
 
 /** Sends waiting records first, since the server accepts none from a former member. */
 export async function leaveSite(account: Account, siteId: string): Promise<void> {
-  await synchronizeNow(account);
+  await sendEntries(account, ({ mutation, state }) => mutation.siteId === siteId && state === 'pending');
   await removeMember(account, siteId, account.id);
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '@/components/ui/ListGroup';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -10,6 +11,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useErrorAlert } from '@/hooks/useErrorMessage';
 import { useProfile } from '@/hooks/useSnapshot';
 import { editProfile } from '@/services/profileService';
+import { useNotificationStore } from '@/stores/notificationStore';
 import type { ProfileEdit } from '@/types/records';
 
 const MIN_LEAD_DAYS = 1;
@@ -22,6 +24,7 @@ export function NotificationSettings() {
   const account = useAccount();
   const profile = useProfile();
   const showErrorAlert = useErrorAlert();
+  const isDenied = useNotificationStore((state) => state.permission === 'denied');
 
   function saveChanges(changes: Omit<ProfileEdit, 'client_id'>): void {
     editProfile(account, changes).catch(showErrorAlert);
@@ -30,6 +33,7 @@ export function NotificationSettings() {
   return (
     <>
       <SectionHeader title={t('settings.reminders.title')} />
+      {isDenied && <PermissionNotice permission="notifications" />}
       <ListGroup>
         <SwitchRow
           icon="calendar-outline"

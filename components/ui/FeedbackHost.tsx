@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Toast } from '@/components/ui/Toast';
-import { useFeedbackStore } from '@/stores/feedbackStore';
+import { closeDialog, useFeedbackStore } from '@/stores/feedbackStore';
 
 type FeedbackHostProps = {
   /** The navigator. It is hidden from screen readers while a sheet or dialog is open. */
@@ -16,6 +16,8 @@ type FeedbackHostProps = {
  */
 export function FeedbackHost({ children }: FeedbackHostProps) {
   const { sheet, dialog, toast } = useFeedbackStore();
+  // A question must not outlive its session, which a 401 can end at any time.
+  useEffect(() => () => closeDialog(false), []);
   return (
     <View style={styles.fill}>
       <View collapsable={false} aria-hidden={sheet !== null || dialog !== null} style={styles.fill}>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 /** `values` maps each text field's label to its new text. */
 export async function fillFields(values: Record<string, string>): Promise<void> {
@@ -8,5 +8,5 @@ export async function fillFields(values: Record<string, string>): Promise<void> 
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
