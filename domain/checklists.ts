@@ -45,3 +45,16 @@ export function getQualifiedSections(language: Language): QuestionSection[] {
     questions: section.items.map((question) => translateQuestion(question, language)),
   }));
 }
+
+const DEFAULT_QUESTIONS: DefaultQuestion[] = [
+  ...checklists.daily,
+  ...checklists.qualified.flatMap((section) => section.items),
+];
+
+/** Translates a stored question only while it equals a default one word for word, so history is never reworded. */
+export function translateStoredQuestion(stored: Pick<Question, 'key' | 'text'>, language: Language): string {
+  const question = DEFAULT_QUESTIONS.find(
+    ({ key, text }) => key === stored.key && (text.de === stored.text || text.en === stored.text),
+  );
+  return question?.text[language] ?? stored.text;
+}

@@ -3,6 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Finding } from '@/domain/checklistDraft';
 import type { DraftPhoto } from '@/domain/defectForm';
+import type { DateRange } from '@/domain/reportRange';
+
+import type { Language } from './records';
 
 export type TabParamList = {
   Sites: undefined;
@@ -55,6 +58,7 @@ export type RootStackParamList = {
 
   // Documents
   ReportExport: { siteId: string };
+  ReportPreview: { siteId: string; range: DateRange; language: Language };
   PrintTags: { siteId: string; scaffoldId?: string };
   ScanTag: undefined;
 

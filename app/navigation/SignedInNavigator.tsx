@@ -10,6 +10,10 @@ import { DailyCheckScreen } from '@/app/inspections/DailyCheckScreen';
 import { DailyRoundSummaryScreen } from '@/app/inspections/DailyRoundSummaryScreen';
 import { InspectionDetailScreen } from '@/app/inspections/InspectionDetailScreen';
 import { QualifiedInspectionScreen } from '@/app/inspections/QualifiedInspectionScreen';
+import { PrintTagsScreen } from '@/app/reports/PrintTagsScreen';
+import { ReportExportScreen } from '@/app/reports/ReportExportScreen';
+import { ReportPreviewScreen } from '@/app/reports/ReportPreviewScreen';
+import { ScanTagScreen } from '@/app/reports/ScanTagScreen';
 import { ScaffoldDetailScreen } from '@/app/scaffolds/ScaffoldDetailScreen';
 import { ScaffoldEditorScreen } from '@/app/scaffolds/ScaffoldEditorScreen';
 import { PasswordEditorScreen } from '@/app/settings/PasswordEditorScreen';
@@ -82,6 +86,10 @@ export function SignedInNavigator() {
         <Stack.Screen name="CheckCalendar" component={CheckCalendarScreen} />
 
         {/* Documents */}
+        <Stack.Screen name="ReportExport" component={ReportExportScreen} />
+        <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
+        <Stack.Screen name="PrintTags" component={PrintTagsScreen} />
+        <Stack.Screen name="ScanTag" component={ScanTagScreen} />
 
         {/* Team and settings */}
         <Stack.Screen name="Team" component={TeamScreen} />

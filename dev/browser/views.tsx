@@ -1,4 +1,4 @@
-import type { ChangeEvent } from 'react';
+import type { ChangeEvent, SyntheticEvent } from 'react';
 
 import type { DatePickerProps, HtmlPreviewProps } from '@/services/device/types';
 
@@ -32,11 +32,20 @@ export function DatePicker(props: DatePickerProps) {
   );
 }
 
+/** A phone's web view scales the width of the viewport tag to fit. A frame ignores that tag. */
+function fitViewport({ currentTarget: frame }: SyntheticEvent<HTMLIFrameElement>): void {
+  const viewport = frame.contentDocument?.querySelector('meta[name=viewport]')?.getAttribute('content');
+  const [, width] = /width=(\d+)/.exec(viewport ?? '') ?? [];
+  if (width)
+    frame.contentDocument?.documentElement.style.setProperty('zoom', `${frame.clientWidth / Number(width)}`);
+}
+
 export function HtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps) {
   return (
     <iframe
       title={accessibilityLabel}
       srcDoc={html}
+      onLoad={fitViewport}
       style={{ flex: 1, width: '100%', border: 0, background: 'white' }}
     />
   );

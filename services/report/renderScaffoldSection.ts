@@ -1,0 +1,110 @@
+import type { TFunction } from 'i18next';
+
+import { getMaxLoad } from '@/domain/scaffoldClasses';
+import { hasInspections, type OpeningRelease, type ScaffoldReport } from '@/domain/scaffoldReport';
+import { formatDate } from '@/utils/formatDate';
+import { formatConfiguration } from '@/utils/formatScaffold';
+import { joinDetails } from '@/utils/formatText';
+
+import { findConditions, formatInspector, formatKilograms, formatKilonewtons } from './formatRecord';
+import { html, type Html, type HtmlValue, renderLines } from './html';
+import { renderDailyChecks } from './renderDailyChecks';
+import { renderDefect, renderEventTables } from './renderFindings';
+import { renderQualifiedInspection } from './renderQualifiedInspection';
+import { renderStatus, renderValidUntil } from './renderStatus';
+import { renderBlocks, renderDetail, renderField, renderSyncMark, type ReportContext } from './reportParts';
+
+function renderOpeningRelease(t: TFunction, release: OpeningRelease | null): HtmlValue {
+  if (!release) return t('report.opening.none');
+  const { inspection, state } = release;
+  const source = t('report.opening.source', {
+    date: formatDate(inspection.performed_on),
+    inspector: formatInspector(inspection),
+  });
+  const isConditional = inspection.result === 'conditional' && (state === 'in_force' || state === 'changed');
+  return [
+    t(`report.opening.${state}`, { date: inspection.next_deadline && formatDate(inspection.next_deadline) }),
+    renderDetail(joinDetails(source, formatConfiguration(t, inspection.configuration))),
+    isConditional && renderDetail(renderLines(`${t('report.conditions')}: ${inspection.remarks}`)),
+    renderSyncMark(t, inspection.sync_state),
+  ];
+}
+
+function renderScaffoldData(t: TFunction, { overview, openingRelease }: ScaffoldReport): Html {
+  const { scaffold } = overview;
+  const load = scaffold.load_kn_m2 ?? getMaxLoad(scaffold.scaffold_class);
+  const loadClass = joinDetails(
+    String(scaffold.scaffold_class),
+    `${formatKilonewtons(t, load)} (${formatKilograms(load)})`,
+  );
+  const erector = joinDetails(scaffold.erector, scaffold.erector_address, scaffold.erector_phone);
+  const renderWideRow = (label: string, text: string | null) =>
+    text &&
+    html`<tr>
+      ${renderField(label, renderLines(text), 4)}
+    </tr>`;
+
+  return html`<table class="fields">
+    <tr>
+      ${renderField(t('report.scaffold.type'), scaffold.scaffold_type && t(`terms.scaffoldType.${scaffold.scaffold_type}`))}
+      ${renderField(t('report.scaffold.location'), scaffold.location_text)}
+      ${renderField(t('terms.loadClass'), loadClass)}
+      ${renderField(t('terms.widthClass'), scaffold.width_class)}
+    </tr>
+    <tr>
+      ${renderField(t('report.scaffold.erectedOn'), formatDate(scaffold.erected_on))}
+      ${renderField(t('terms.erector'), erector, 3)}
+    </tr>
+    <tr>
+      ${renderField(t('report.opening.title'), renderOpeningRelease(t, openingRelease), 2)}
+      ${renderField(t('report.scaffold.currentStatus'), renderStatus(t, overview))}
+      ${
+        scaffold.dismantled_on
+          ? renderField(t('report.scaffold.dismantledOn'), formatDate(scaffold.dismantled_on))
+          : renderField(t('report.column.validUntil'), renderValidUntil(t, overview))
+      }
+    </tr>
+    ${renderWideRow(t('report.restrictions'), scaffold.usage_restrictions)}
+    ${renderWideRow(t('report.scaffold.currentConditions'), findConditions(overview))}
+  </table>`;
+}
+
+export function renderScaffoldSection(
+  context: ReportContext,
+  report: ScaffoldReport,
+  number: number,
+): HtmlValue {
+  const { t } = context;
+  const { scaffold } = report.overview;
+  const parts = [
+    {
+      title: t('report.qualified.title'),
+      blocks: report.qualifiedInspections.map((row) =>
+        renderQualifiedInspection(context, row, scaffold.label),
+      ),
+    },
+    { title: t('report.daily.title'), blocks: renderDailyChecks(context, report.dailyEntries) },
+    { title: t('report.events.title'), blocks: renderEventTables(context, report.events) },
+    {
+      title: t('report.defects.title'),
+      blocks: report.defects.map((defect) => renderDefect(context, defect)),
+    },
+  ].filter(({ blocks }) => blocks.length > 0);
+
+  return [
+    html`<div class="unbreakable">
+      <h2><span class="number">${number}</span>${scaffold.label}</h2>
+      ${renderSyncMark(t, scaffold.sync_state)} ${renderScaffoldData(t, report)}
+      ${!hasInspections(report) && html`<p class="empty">${t('report.noInspections')}</p>`}
+    </div>`,
+    parts.map(({ title, blocks }, index) =>
+      renderBlocks(
+        html`<h3>
+          <span class="number">${number}.${index + 1}</span>${title}
+          <span class="secondary">· ${scaffold.label}</span>
+        </h3>`,
+        blocks,
+      ),
+    ),
+  ];
+}
