@@ -109,3 +109,20 @@ test('a scaffold reads "Do not use" on foreground after days asleep', async ({ a
   await expect(getBanner(phone.page)).toContainText('Do not use', { timeout: 5000 });
   await expect(getBanner(phone.page)).toContainText('Last synced: Mon 01.03.');
 });
+
+test('the history loads older entries while it is scrolled', async ({ api, openPhone }) => {
+  const account = await api.createAccount();
+  const scaffold = await account.createScaffold(await account.createSite());
+  await account.releaseScaffold(scaffold);
+  for (let index = 0; index < 70; index += 1) await account.createDailyCheck(scaffold);
+  const { page } = await openPhone({ account });
+  await openCards(page, SITE_NAME, LABEL);
+  const oldestEntry = page.getByText('Inspection: Released');
+  await expect(page.getByText('Daily check: OK').first()).toBeVisible();
+  await expect(oldestEntry).toHaveCount(0);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await oldestEntry.count()).toBe(1);
+  }).toPass({ intervals: [200], timeout: 30_000 });
+});

@@ -2,12 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { checkScaffold, reportDefect } from '@/dev/testing/accountActions';
 import { pressControl } from '@/dev/testing/formActions';
+import { createTestDevice, renderApp } from '@/dev/testing/renderApp';
 import {
   createForemanDevice,
   createReleasedDevice,
   openScaffoldDetail,
   pressMenuAction,
 } from '@/dev/testing/siteScreens';
+import { buildScaffoldLink } from '@/domain/appLinks';
 
 test('a qualified person can start both kinds of inspection', async () => {
   await openScaffoldDetail(await createReleasedDevice());
@@ -67,4 +69,14 @@ test('marks an unsent check in the history', async () => {
   await openScaffoldDetail(phone);
 
   expect(await screen.findByRole('button', { name: /Daily check: OK/ })).toHaveTextContent(/Not sent yet/);
+});
+
+test('a link that arrives before the first pull waits for it', async () => {
+  const phone = await createTestDevice();
+  jest.spyOn(phone.server, 'httpAdapter').mockReturnValue(new Promise(() => undefined));
+
+  await renderApp(phone, buildScaffoldLink(phone.services.createUuid()));
+
+  await screen.findByRole('button', { name: 'Back' });
+  expect(screen.getByRole('progressbar', { name: 'Loading your sites…' })).toBeOnTheScreen();
 });

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useIsOffline } from '@/hooks/useSyncStatus';
+import { useSnapshot } from '@/hooks/useSnapshot';
+import { useIsOffline, useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { DetailHeader } from './DetailHeader';
 
@@ -13,8 +15,22 @@ export function UnavailableScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const hasSynced = useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
+  // A link can arrive before the pull that brings its site.
+  const isDownloading = useSyncStatus(
+    ({ downloadProgress, syncError }) => downloadProgress !== null || (!hasSynced && syncError === null),
+  );
+  const header = <DetailHeader title={t('common.appName')} />;
+
+  if (isDownloading && !isOffline) {
+    return (
+      <Screen header={header}>
+        <LoadingState message={t('sites.download.loading')} />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<DetailHeader title={t('common.appName')} />}>
+    <Screen header={header}>
       <EmptyState
         illustration="error"
         title={t('sync.unavailable.title')}
