@@ -70,7 +70,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   circle: { position: 'absolute', borderRadius: radius.round, backgroundColor: colors.decoration },
   topCircle: { top: -90, left: -100, width: 280, height: 280 },
   bottomCircle: { right: -80, bottom: -80, width: 220, height: 220 },
-  content: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  content: { justifyContent: 'center' },
   backButton: { position: 'absolute', left: spacing.lg, zIndex: 1 },
   titles: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
   title: { alignSelf: 'stretch', marginTop: spacing.xs },

@@ -17,8 +17,8 @@ export const auth: typeof english = {
   },
   roleDescription: {
     foreman: 'Macht die Sichtkontrolle und meldet Mängel',
-    site_manager: 'Verwaltet zudem Baustelle und Team',
-    qualified_person: 'Prüft zudem Gerüste und gibt sie frei',
+    site_manager: 'Verwaltet Baustelle und Team',
+    qualified_person: 'Prüft Gerüste und gibt sie frei',
   },
   validation: {
     emailRequired: 'Geben Sie die E-Mail-Adresse ein.',

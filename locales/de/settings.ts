@@ -127,7 +127,7 @@ export const settings: typeof english = {
     },
     kept: {
       title: 'Das bleibt',
-      text: 'Ihre Kontrollen, Prüfungen, Mängel und Ereignisse bleiben bei der Baustelle, Ihr Name nur als Text.',
+      text: 'Ihre Kontrollen, Prüfungen, Mängel und Ereignisse bleiben bei der Baustelle, Ihr Name nur als Text. Die Kopie auf diesem Telefon bleibt, bis Sie die App deinstallieren.',
     },
     sites: {
       title: 'Ihre Baustellen',

@@ -15,8 +15,8 @@ export const auth = {
   },
   roleDescription: {
     foreman: 'Does the daily check and reports defects',
-    site_manager: 'Also manages the site and its team',
-    qualified_person: 'Also inspects and releases scaffolds',
+    site_manager: 'Manages the site and its team',
+    qualified_person: 'Inspects and releases scaffolds',
   },
   validation: {
     emailRequired: 'Enter the e-mail address.',

@@ -123,7 +123,7 @@ export const settings = {
     },
     kept: {
       title: 'What stays',
-      text: 'Your checks, inspections, defects and events stay with their site, with your name only as text.',
+      text: 'Your checks, inspections, defects and events stay with their site, with your name only as text. The copy on this phone stays until you uninstall the app.',
     },
     sites: {
       title: 'Your sites',
