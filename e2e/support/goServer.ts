@@ -75,6 +75,7 @@ export class GoServer {
     private readonly executablePath: string,
     private readonly storage: ServerStorage,
     private readonly port: number,
+    private readonly environment: Record<string, string> = {},
   ) {
     this.url = `http://127.0.0.1:${port}`;
     this.logPath = path.join(storage.dataDirectory, `server-${port}.log`);
@@ -91,6 +92,7 @@ export class GoServer {
         PORT: String(this.port),
         DATABASE_URL: databaseUrl,
         DATA_DIRECTORY: dataDirectory,
+        ...this.environment,
       },
       stdio: ['ignore', logFile, logFile],
     });

@@ -24,6 +24,8 @@ export interface PhoneOptions {
   width?: number;
   settings?: Partial<DeviceSettings>;
   isOffline?: boolean;
+  /** For a test that runs a server of its own. */
+  serverUrl?: string;
 }
 
 /** The app in a browser context of its own, with its own storage and clock. */
@@ -38,7 +40,7 @@ export class Phone {
   /** `simulatedTime` is null while the test runs on the real time. */
   static async create(browser: Browser, options: PhoneOptions, simulatedTime: Date | null): Promise<Phone> {
     const state: PreviewState = {
-      serverUrl: SERVER_URL,
+      serverUrl: options.serverUrl ?? SERVER_URL,
       session: options.account?.session,
       settings: options.settings,
       isOffline: options.isOffline,
