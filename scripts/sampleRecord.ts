@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { signInPhone } from '@/dev/documents/createReportPhone';
 import { createDocumentLocale } from '@/dev/documents/documentLocale';
 import { printPdf, renderPdfPage } from '@/dev/documents/pdf';
 import { seedSampleData, testLogins } from '@/dev/sampleData/seedSampleData';
@@ -14,6 +13,7 @@ import { getDefaultRange } from '@/domain/reportRange';
 import { findChromium } from '@/e2e/support/environment';
 import { loadSnapshot } from '@/services/overviewService';
 import { buildReport } from '@/services/report/reportService';
+import { startSession } from '@/services/sessionService';
 import { synchronize } from '@/services/sync/syncLoop';
 
 import { ROOT_DIRECTORY } from './paths';
@@ -25,11 +25,14 @@ const IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs', 'images');
 
 async function buildSampleHtml(): Promise<string> {
   const server = createTestServer();
-  const { files } = createCoreStandIns({ server });
-  await seedSampleData(server, server.clock.now(), { files, readMailedCode: server.readMailedCode });
+  const services = createCoreStandIns({ server, clock: server.clock });
+  await seedSampleData(server, server.clock.now(), {
+    files: services.files,
+    readMailedCode: server.readMailedCode,
+  });
   const { email, password } = testLogins.site_manager;
-  const account = await signInPhone(
-    server,
+  const account = await startSession(
+    services,
     await new ApiClient(server).call('login', { body: { email, password } }),
   );
   await synchronize(account);

@@ -3,6 +3,8 @@ import { statSync } from 'node:fs';
 
 import type { Browser } from '@playwright/test';
 
+import { PAGE_SIZE } from '@/constants/paper';
+
 export interface PdfContents {
   pageCount: number;
   sizeBytes: number;
@@ -16,7 +18,12 @@ export interface PdfContents {
 /** WebKit lays a page out at 1.25 CSS pixels a point, and Chromium at 4/3. */
 export const WEBKIT_PRINT_SCALE = 16 / 15;
 
+const POINTS_PER_INCH = 72;
 const MAX_OUTPUT_BYTES = 2 ** 28;
+
+function toInches(points: number): string {
+  return `${points / POINTS_PER_INCH}in`;
+}
 
 function runCommand(command: string, ...args: string[]): string {
   return execFileSync(command, args, { encoding: 'utf8', maxBuffer: MAX_OUTPUT_BYTES });
@@ -31,7 +38,12 @@ export async function printPdf(
 ): Promise<PdfContents> {
   const page = await browser.newPage();
   await page.setContent(html, { timeout: 0 });
-  await page.pdf({ path: pdfPath, format: 'A4', scale });
+  await page.pdf({
+    path: pdfPath,
+    width: toInches(PAGE_SIZE.width),
+    height: toInches(PAGE_SIZE.height),
+    scale,
+  });
   await page.close();
 
   const layout = runCommand('pdftotext', '-bbox', pdfPath, '-');

@@ -2,6 +2,7 @@ import type { Browser } from '@playwright/test';
 
 import pictures from '@/dev/sampleData/pictures/pictures.json';
 import { addScaffold, checkScaffold, releaseScaffold, reportDefect } from '@/dev/testing/accountActions';
+import type { TestPhone } from '@/dev/testing/testPhone';
 import { addDays, getIsoWeekday, toCalendarDate } from '@/domain/calendarDate';
 import type { DateRange } from '@/domain/reportRange';
 import type { Account } from '@/services/account';
@@ -10,8 +11,6 @@ import { importPhoto } from '@/services/photoService';
 import { createSite } from '@/services/siteService';
 import { synchronize } from '@/services/sync/syncLoop';
 import type { PhotoKind } from '@/types/records';
-
-import type { ReportPhone } from './createReportPhone';
 
 export interface HistorySize {
   scaffoldCount: number;
@@ -65,7 +64,7 @@ async function recordClosedDefect(account: Account, scaffoldId: string, photoUri
 
 /** Records a release every week and a check every working day, and gives each defect three of `photoUris`. */
 export async function recordSiteHistory(
-  { server, account }: ReportPhone,
+  { server, services, account }: TestPhone,
   { scaffoldCount, dayCount }: HistorySize,
   photoUris: string[],
 ): Promise<{ siteId: string; range: DateRange }> {
@@ -78,7 +77,7 @@ export async function recordSiteHistory(
 
   const remainingUris = [...photoUris];
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
-    if (dayIndex > 0) server.clock.advance(DAY_MS);
+    if (dayIndex > 0) [server.clock, services.clock].forEach((clock) => clock.advance(DAY_MS));
     const weekday = getIsoWeekday(addDays(from, dayIndex));
     if (weekday > LAST_WORKING_WEEKDAY) continue;
     for (const scaffoldId of scaffoldIds) {

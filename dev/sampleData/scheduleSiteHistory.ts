@@ -82,6 +82,11 @@ function scheduleScaffoldHistory(site: SiteHistory, recorder: ScaffoldRecorder, 
       recorder.release(time, release, deadline),
     );
   }
+  const [firstRelease] = plan.releases;
+  if (firstRelease)
+    timeline.schedule(firstRelease.day, 14, 15 + scaffoldIndex * 25, (time) =>
+      recorder.check(time, 'foreman'),
+    );
   scheduleDailyChecks(site, recorder, scaffoldIndex);
   for (const defect of plan.defects ?? []) {
     const { closing } = defect;

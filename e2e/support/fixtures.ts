@@ -1,8 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { createInstance, type TFunction } from 'i18next';
+import type { TFunction } from 'i18next';
 
-import { de } from '@/locales/de';
-import { en } from '@/locales/en';
+import { createDocumentLocale } from '@/dev/documents/documentLocale';
 import type { Language } from '@/types/records';
 
 import { Api } from './api';
@@ -38,10 +37,5 @@ export const test = baseTest.extend<Fixtures>({
   setTime: ({ scenario }, use) => use((instant) => scenario.setTime(instant)),
   api: ({ scenario, language }, use) => use(new Api(scenario.clock, language)),
   language: ({ locale }, use) => use(locale === LOCALES.de ? 'de' : 'en'),
-  t: async ({ language }, use) => {
-    const resources = { de: { translation: de }, en: { translation: en } };
-    await use(
-      await createInstance().init({ resources, lng: language, interpolation: { escapeValue: false } }),
-    );
-  },
+  t: async ({ language }, use) => use((await createDocumentLocale(language)).t),
 });

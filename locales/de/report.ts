@@ -129,8 +129,6 @@ export const report: typeof english = {
   },
   qualified: {
     title: 'Prüfungen durch befähigte Personen',
-    reason: 'Anlass',
-    formerLabel: 'damals „{{label}}“',
     nextDeadline: 'Nächste Frist',
     typedSignature: 'Getippte Unterschrift',
   },

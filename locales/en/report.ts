@@ -120,8 +120,6 @@ export const report = {
   },
   qualified: {
     title: 'Qualified inspections',
-    reason: 'Reason',
-    formerLabel: 'then named “{{label}}”',
     nextDeadline: 'Next deadline',
     typedSignature: 'Typed signature',
   },

@@ -67,6 +67,7 @@ const BASE_STYLES = css`
     text-align: left;
     vertical-align: top;
   }
+  tr,
   .unbreakable {
     page-break-inside: avoid;
   }

@@ -122,13 +122,20 @@ function renderLegend({ t }: ReportContext, questions: string[], isChanged: bool
   </div>`;
 }
 
-function renderSeries(context: ReportContext, { questions, entries }: Series, isChanged: boolean): Html[] {
+function renderSeries(
+  context: ReportContext,
+  { questions, entries }: Series,
+  isChanged: boolean,
+  scaffoldLabel: string,
+): Html[] {
   const { t } = context;
   const tables = [...groupByWeek(context, entries)].flatMap(([weekTitle, weekEntries]) => {
     const columns = [
       { title: weekTitle, widthPercent: 12.5 },
       { title: t('report.column.time'), widthPercent: 11 },
-      { title: t('report.column.inspector') },
+      {
+        title: [t('report.column.inspector'), html` <span class="secondary">· ${scaffoldLabel}</span>`],
+      },
       ...questions.map((_, index) => ({
         title: index + 1,
         widthPercent: ANSWER_WIDTH_PERCENT,
@@ -146,9 +153,16 @@ function renderSeries(context: ReportContext, { questions, entries }: Series, is
   );
 }
 
-/** Returns one block per calendar week. A change of the questions starts a new list of them. */
-export function renderDailyChecks(context: ReportContext, entries: DailyEntry[]): Html[] {
+/**
+ * Returns one block per calendar week. A change of the questions starts a new list of them.
+ * Each block names the scaffold, since it may open a page.
+ */
+export function renderDailyChecks(
+  context: ReportContext,
+  entries: DailyEntry[],
+  scaffoldLabel: string,
+): Html[] {
   return splitIntoSeries(context, entries).flatMap((series, index) =>
-    renderSeries(context, series, index > 0),
+    renderSeries(context, series, index > 0, scaffoldLabel),
   );
 }

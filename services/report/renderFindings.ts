@@ -52,7 +52,7 @@ function renderClosing({ t }: ReportContext, defect: Defect): HtmlValue {
   </div>`;
 }
 
-export function renderDefect(context: ReportContext, defect: Stored<Defect>): Html {
+export function renderDefect(context: ReportContext, defect: Stored<Defect>, scaffoldLabel: string): Html {
   const { t, references } = context;
   const photos = listPrintedPhotos(defect).sort(
     (left, right) => Number(left.kind === 'proof') - Number(right.kind === 'proof'),
@@ -66,7 +66,8 @@ export function renderDefect(context: ReportContext, defect: Stored<Defect>): Ht
   return html`<div class="card">
     <div class="card-header">
       <div>
-        <b>${references.get(defect.id)} · ${status}</b>${renderDeliveryMark(t, defect, defect.created_at)}
+        <b>${references.get(defect.id)} · ${status}</b>
+        <span class="secondary">· ${scaffoldLabel}</span>${renderDeliveryMark(t, defect, defect.created_at)}
       </div>
       ${renderDefectColor(t, defect)}
     </div>

@@ -22,18 +22,14 @@ function renderAnswer(context: ReportContext, answer: Answer): Html {
     <span class="answer ${answer.value}">${value}</span>`;
 }
 
-export function renderQualifiedInspection(
-  context: ReportContext,
-  inspection: Stored<Inspection>,
-  currentLabel: string,
-): Html {
+export function renderQualifiedInspection(context: ReportContext, inspection: Stored<Inspection>): Html {
   const { t } = context;
   const { result, reason, remarks, next_deadline, scaffold_label } = inspection;
   const tone = inspection.sync_state === 'failed' ? 'grey' : RESULT_APPEARANCE[result].tone;
   const scope = joinDetails(
-    reason && `${t('report.qualified.reason')}: ${t(`terms.reason.${reason}`)}`,
+    scaffold_label,
+    reason && t(`terms.reason.${reason}`),
     formatConfiguration(t, inspection.configuration),
-    scaffold_label !== currentLabel && t('report.qualified.formerLabel', { label: scaffold_label }),
   );
   const remarksLabel = result === 'conditional' ? t('report.conditions') : t('report.remarks');
 

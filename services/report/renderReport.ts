@@ -42,8 +42,10 @@ export function renderReport(
   const sheets: HtmlValue[][] = [[renderSummary(context, report)]];
   for (const [index, scaffold] of report.scaffolds.entries()) {
     // A scaffold without inspections takes a few lines, so it follows the previous one.
-    if (index === 0 || hasInspections(scaffold)) sheets.push([html`<p class="running-title">${title}</p>`]);
-    sheets.at(-1)?.push(renderScaffoldSection(context, scaffold, index + 1));
+    const startsPage = index === 0 || hasInspections(scaffold);
+    if (startsPage) sheets.push([]);
+    const runningTitle = startsPage && html`<p class="running-title">${title}</p>`;
+    sheets.at(-1)?.push(renderScaffoldSection(context, scaffold, index + 1, runningTitle));
   }
   sheets.at(-1)?.push(html`<p class="end">${t('report.end')}</p>`);
   return renderDocument(language, title, buildReportStyles(title, t('report.page')), sheets);

@@ -7,12 +7,14 @@ import { formatConfiguration } from '@/utils/formatScaffold';
 import { joinDetails } from '@/utils/formatText';
 
 import { findConditions, formatInspector, formatKilograms, formatKilonewtons } from './formatRecord';
-import { html, type Html, type HtmlValue, renderLines } from './html';
+import { html, type Html, type HtmlValue, renderLines, truncateText } from './html';
 import { renderDailyChecks } from './renderDailyChecks';
 import { renderDefect, renderEventTables } from './renderFindings';
 import { renderQualifiedInspection } from './renderQualifiedInspection';
 import { renderStatus, renderValidUntil } from './renderStatus';
 import { renderBlocks, renderDetail, renderField, renderSyncMark, type ReportContext } from './reportParts';
+
+const MAX_REPEATED_LABEL_LENGTH = 30;
 
 function renderOpeningRelease(t: TFunction, release: OpeningRelease | null): HtmlValue {
   if (!release) return t('report.opening.none');
@@ -73,26 +75,30 @@ export function renderScaffoldSection(
   context: ReportContext,
   report: ScaffoldReport,
   number: number,
+  runningTitle: HtmlValue,
 ): HtmlValue {
   const { t } = context;
   const { scaffold } = report.overview;
+  const shortLabel = truncateText(scaffold.label, MAX_REPEATED_LABEL_LENGTH);
   const parts = [
     {
       title: t('report.qualified.title'),
-      blocks: report.qualifiedInspections.map((row) =>
-        renderQualifiedInspection(context, row, scaffold.label),
-      ),
+      blocks: report.qualifiedInspections.map((row) => renderQualifiedInspection(context, row)),
     },
-    { title: t('report.daily.title'), blocks: renderDailyChecks(context, report.dailyEntries) },
+    {
+      title: t('report.daily.title'),
+      blocks: renderDailyChecks(context, report.dailyEntries, shortLabel),
+    },
     { title: t('report.events.title'), blocks: renderEventTables(context, report.events) },
     {
       title: t('report.defects.title'),
-      blocks: report.defects.map((defect) => renderDefect(context, defect)),
+      blocks: report.defects.map((defect) => renderDefect(context, defect, shortLabel)),
     },
   ].filter(({ blocks }) => blocks.length > 0);
 
   return [
     html`<div class="unbreakable">
+      ${runningTitle}
       <h2><span class="number">${number}</span>${scaffold.label}</h2>
       ${renderSyncMark(t, scaffold.sync_state)} ${renderScaffoldData(t, report)}
       ${!hasInspections(report) && html`<p class="empty">${t('report.noInspections')}</p>`}
@@ -101,7 +107,7 @@ export function renderScaffoldSection(
       renderBlocks(
         html`<h3>
           <span class="number">${number}.${index + 1}</span>${title}
-          <span class="secondary">· ${scaffold.label}</span>
+          <span class="secondary">· ${shortLabel}</span>
         </h3>`,
         blocks,
       ),

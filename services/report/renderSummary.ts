@@ -20,6 +20,8 @@ import {
   type ReportContext,
 } from './reportParts';
 
+/** The scaffold's own section has these texts in full. */
+const MAX_PLACEMENT_LENGTH = 70;
 const MAX_DESCRIPTION_LENGTH = 140;
 const NOTE_KEYS = ['basis', 'qualification', 'times', 'missed', 'texts'] as const;
 
@@ -64,7 +66,10 @@ function renderScaffoldRow({ t }: ReportContext, report: ScaffoldReport, index: 
   const missedCount = countDailyEntries(report, 'missed');
   return html`<tr>
     <td>${index + 1}</td>
-    <td><b>${scaffold.label}</b>${renderDetail(formatScaffoldPlacement(t, scaffold))}</td>
+    <td>
+      <b>${scaffold.label}</b
+      >${renderDetail(truncateText(formatScaffoldPlacement(t, scaffold), MAX_PLACEMENT_LENGTH))}
+    </td>
     <td>${joinDetails(String(scaffold.scaffold_class), scaffold.width_class)}</td>
     <td>${renderStatus(t, report.overview)}</td>
     <td>${renderValidUntil(t, report.overview)}</td>
@@ -82,8 +87,8 @@ function renderScaffoldTable(context: ReportContext, { scaffolds, today }: SiteR
     { title: t('report.column.number'), widthPercent: 4.5 },
     { title: t('terms.scaffold') },
     { title: t('report.column.class'), widthPercent: 8 },
-    { title: t('report.column.status'), widthPercent: 24 },
-    { title: t('report.column.validUntil'), widthPercent: 11.5 },
+    { title: t('report.column.status'), widthPercent: 23 },
+    { title: t('report.column.validUntil'), widthPercent: 12.5 },
     { title: t('report.column.qualifiedCount'), widthPercent: 9.5, className: 'count' },
     { title: t('report.column.dailyCount'), widthPercent: 9.5, className: 'count' },
     { title: t('report.column.missedCount'), widthPercent: 9.5, className: 'count' },

@@ -4,17 +4,11 @@ import type { ScaffoldFields, ScaffoldOverview } from '@/domain/overview';
 import { getMaxLoad } from '@/domain/scaffoldClasses';
 import { formatDate } from '@/utils/formatDate';
 
-import {
-  EMPTY_VALUE,
-  findConditions,
-  formatInspector,
-  formatKilograms,
-  formatKilonewtons,
-} from './formatRecord';
+import { EMPTY_VALUE, findConditions, formatKilograms, formatKilonewtons } from './formatRecord';
 import { html, type Html, type HtmlValue, renderLines } from './html';
 import {
   renderErector,
-  renderFittedText,
+  renderNames,
   renderScaffoldTitle,
   renderTagField,
   renderWithQrCode,
@@ -97,7 +91,7 @@ function renderTag(context: TagContext, overview: ScaffoldOverview, limits: Html
       </tr>
       <tr>
         ${renderTagField(t('tags.sheet.inspectedOn'), html`<b>${formatDate(inspection.performed_on)}</b>`)}
-        ${renderTagField(t('terms.role.qualified_person'), renderFittedText(formatInspector(inspection)), 2)}
+        ${renderTagField(t('terms.role.qualified_person'), renderNames([inspection.inspector_name, inspection.inspector_company]), 2)}
         ${renderTagField(t('report.handSignature'), null)}
       </tr>
     </table>

@@ -25,7 +25,8 @@ const TEXT_STYLES = css`
     margin-right: 7pt;
     color: ${tones.accent.text};
   }
-  h3 .secondary {
+  h3 .secondary,
+  th .secondary {
     font-weight: 400;
   }
   .letterhead {
@@ -210,11 +211,11 @@ const CARD_STYLES = css`
     display: flex;
     justify-content: space-between;
     padding: 2pt 5pt;
-    font-size: 7pt;
-    line-height: 1.25;
+    font-size: 7.5pt;
+    line-height: 1.2;
   }
   .columns > div {
-    width: 49%;
+    width: 48.8%;
   }
   .item {
     display: flex;
@@ -226,7 +227,7 @@ const CARD_STYLES = css`
   }
   .item .number {
     flex: none;
-    width: 12pt;
+    width: 13pt;
     color: ${colors.textSecondary};
   }
   .question {

@@ -7,7 +7,7 @@ import type { Site } from '@/types/records';
 import { joinDetails } from '@/utils/formatText';
 
 import { formatZonedDateTime } from './formatRecord';
-import { html, type Html, type HtmlValue } from './html';
+import { html, type Html, type HtmlValue, truncateText } from './html';
 import { renderBrand } from './printDocument';
 
 export interface TagContext {
@@ -18,9 +18,10 @@ export interface TagContext {
 
 /** The standard's quiet zone, in modules. */
 const QR_BORDER = 4;
-/** Longer texts are set in small type, so that a sheet stays one page. */
-const MAX_LARGE_LABEL_LENGTH = 32;
-const MAX_LARGE_TEXT_LENGTH = 70;
+/** Longer names are set in small type, and then cut short, so that a sheet stays one page. */
+const MAX_LARGE_LABEL_LENGTH = 28;
+const MAX_LARGE_TEXT_LENGTH = 60;
+const MAX_NAME_LENGTH = 70;
 
 function renderQrCode(text: string, label: string): Html {
   // Level Q stays readable with a quarter of the code soiled.
@@ -33,7 +34,8 @@ function renderQrCode(text: string, label: string): Html {
   </svg>`;
 }
 
-export function renderFittedText(text: string, maxLargeLength = MAX_LARGE_TEXT_LENGTH): Html {
+export function renderNames(names: (string | null)[], maxLargeLength = MAX_LARGE_TEXT_LENGTH): Html {
+  const text = joinDetails(...names.map((name) => name && truncateText(name, MAX_NAME_LENGTH)));
   return html`<div class="${text.length > maxLargeLength && 'long'}">${text}</div>`;
 }
 
@@ -47,16 +49,16 @@ export function renderTagField(label: string, value: HtmlValue, columnSpan = 1):
 /** Without an entry the field stays blank, to be filled in by hand. */
 export function renderErector(t: TFunction, scaffold: ScaffoldFields, columnSpan = 1): Html {
   const phone = scaffold.erector_phone && t('tags.sheet.phone', { phone: scaffold.erector_phone });
-  const contact = joinDetails(scaffold.erector_address, phone);
-  const value = html`<b>${renderFittedText(scaffold.erector ?? '')}</b>${renderFittedText(contact)}`;
+  const value = html`<b>${renderNames([scaffold.erector])}</b
+    >${renderNames([scaffold.erector_address, phone])}`;
   return renderTagField(t('terms.erector'), html`<div class="erector">${value}</div>`, columnSpan);
 }
 
 export function renderScaffoldTitle({ t, site }: TagContext, scaffold: ScaffoldFields): Html {
   return html`<div class="title">
     <div>
-      <h2>${renderFittedText(scaffold.label, MAX_LARGE_LABEL_LENGTH)}</h2>
-      ${renderFittedText(joinDetails(site.name, scaffold.location_text))}
+      <h2>${renderNames([scaffold.label], MAX_LARGE_LABEL_LENGTH)}</h2>
+      ${renderNames([site.name, scaffold.location_text])}
     </div>
     ${renderBrand(t)}
   </div>`;

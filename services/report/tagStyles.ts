@@ -68,8 +68,8 @@ export const TAG_STYLES = css`
   }
   .sign {
     display: block;
-    width: 270pt;
-    height: 270pt;
+    width: 250pt;
+    height: 250pt;
     margin: auto;
     padding: 12pt;
   }
@@ -77,7 +77,7 @@ export const TAG_STYLES = css`
     display: flex;
     align-items: center;
     justify-content: space-between;
-    padding: 12pt 14pt;
+    padding: 10pt 14pt;
   }
   .title .brand {
     margin-left: 12pt;
@@ -89,7 +89,7 @@ export const TAG_STYLES = css`
     border-width: 0.75pt 0;
   }
   td {
-    padding: 6pt 6pt 7pt 14pt;
+    padding: 5pt 6pt 5pt 14pt;
     border: 0.75pt solid ${colors.inputBorder};
   }
   .released td:first-child {
@@ -138,7 +138,8 @@ export const TAG_STYLES = css`
   }
   ul {
     padding-left: 13pt;
-    font-size: 10.5pt;
+    font-size: 10pt;
+    line-height: 1.2;
   }
   li {
     margin-top: 3pt;
@@ -166,6 +167,7 @@ export const TAG_STYLES = css`
     border-bottom: 1.5pt solid;
   }
   .annex p {
+    font-size: 10.5pt;
     margin-top: 10pt;
   }
 `;
