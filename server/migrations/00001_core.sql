@@ -3,7 +3,18 @@ CREATE TYPE member_role AS ENUM ('foreman', 'site_manager', 'qualified_person');
 CREATE TYPE inspection_kind AS ENUM ('daily', 'qualified');
 CREATE TYPE inspection_result AS ENUM ('ok', 'defects', 'released', 'conditional', 'not_released');
 CREATE TYPE inspection_reason AS ENUM ('initial', 'recurring', 'after_repair', 'after_modification', 'after_event');
+CREATE TYPE defect_color AS ENUM ('green', 'yellow', 'red');
+CREATE TYPE defect_status AS ENUM ('open', 'closed');
+CREATE TYPE photo_kind AS ENUM ('evidence', 'original', 'proof');
+CREATE TYPE upload_state AS ENUM ('pending', 'uploaded', 'deleted');
 CREATE TYPE width_class AS ENUM ('W06', 'W09', 'W12', 'W15', 'W18', 'W21', 'W24');
+
+-- PostgreSQL parses a table's CHECK constraints for every statement, and a domain's only once. Every push updates sites.
+CREATE DOMAIN latitude AS double precision CHECK (VALUE BETWEEN -90 AND 90);
+CREATE DOMAIN longitude AS double precision CHECK (VALUE BETWEEN -180 AND 180);
+CREATE DOMAIN weekdays AS jsonb CHECK (VALUE <@ '[1,2,3,4,5,6,7]' AND VALUE <> '[]');
+CREATE DOMAIN federal_state AS text CHECK (char_length(VALUE) = 2);
+CREATE DOMAIN scaffold_class AS smallint CHECK (VALUE BETWEEN 1 AND 6);
 CREATE DOMAIN short_text AS text CHECK (char_length(VALUE) BETWEEN 1 AND 200);
 CREATE DOMAIN long_text AS text CHECK (char_length(VALUE) BETWEEN 1 AND 4000);
 
@@ -54,10 +65,10 @@ CREATE TABLE sites (
   id uuid PRIMARY KEY,
   name short_text NOT NULL,
   address short_text,
-  lat double precision CHECK (lat BETWEEN -90 AND 90),
-  lng double precision CHECK (lng BETWEEN -180 AND 180),
-  working_weekdays jsonb NOT NULL CHECK (working_weekdays <@ '[1,2,3,4,5,6,7]' AND working_weekdays <> '[]'),
-  federal_state text CHECK (char_length(federal_state) = 2),
+  lat latitude,
+  lng longitude,
+  working_weekdays weekdays NOT NULL,
+  federal_state federal_state,
   owner_id uuid NOT NULL REFERENCES users,
   archived boolean NOT NULL,
   created_at timestamptz NOT NULL,
@@ -89,7 +100,7 @@ CREATE TABLE scaffolds (
   id uuid PRIMARY KEY,
   site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
   label short_text NOT NULL,
-  scaffold_class smallint NOT NULL CHECK (scaffold_class BETWEEN 1 AND 6),
+  scaffold_class scaffold_class NOT NULL,
   load_kn_m2 double precision CHECK (load_kn_m2 > 0 AND load_kn_m2 <= (ARRAY[0.75, 1.5, 2, 3, 4.5, 6])[scaffold_class]),
   width_class width_class,
   scaffold_type short_text,
@@ -117,7 +128,7 @@ CREATE TABLE inspections (
   performed_at timestamptz NOT NULL,
   performed_on date NOT NULL,
   scaffold_label short_text NOT NULL,
-  scaffold_class smallint NOT NULL CHECK (scaffold_class BETWEEN 1 AND 6),
+  scaffold_class scaffold_class NOT NULL,
   load_kn_m2 double precision,
   width_class width_class,
   answers json NOT NULL,
@@ -126,8 +137,8 @@ CREATE TABLE inspections (
   next_deadline date,
   remarks long_text,
   signature_name short_text,
-  lat double precision,
-  lng double precision,
+  lat latitude,
+  lng longitude,
   acknowledged_block_ids json NOT NULL,
   inspector_id uuid REFERENCES users,
   inspector_name text NOT NULL,
@@ -150,9 +161,9 @@ CREATE TABLE defects (
   scaffold_id uuid NOT NULL,
   inspection_id uuid,
   description long_text NOT NULL,
-  color text NOT NULL CHECK (color IN ('green', 'yellow', 'red')),
+  color defect_color NOT NULL,
   due_on date CHECK ((color = 'yellow') = (due_on IS NOT NULL)),
-  status text NOT NULL CHECK (status IN ('open', 'closed')),
+  status defect_status NOT NULL,
   reporter_id uuid REFERENCES users,
   reporter_name text NOT NULL,
   created_at timestamptz NOT NULL,
@@ -175,11 +186,11 @@ CREATE TABLE photos (
   id uuid PRIMARY KEY,
   defect_id uuid NOT NULL REFERENCES defects ON DELETE CASCADE,
   position integer NOT NULL,
-  kind text NOT NULL CHECK (kind IN ('evidence', 'original', 'proof')),
+  kind photo_kind NOT NULL,
   taken_at timestamptz NOT NULL,
   original_photo_id uuid,
   author_id uuid REFERENCES users,
-  upload_state text NOT NULL CHECK (upload_state IN ('pending', 'uploaded', 'deleted')),
+  upload_state upload_state NOT NULL,
   object_key text UNIQUE,
   sha256 text,
   UNIQUE (defect_id, position),
@@ -244,7 +255,8 @@ CREATE TRIGGER notify_change AFTER UPDATE ON users FOR EACH ROW EXECUTE FUNCTION
 CREATE TRIGGER notify_change AFTER DELETE ON sessions FOR EACH ROW EXECUTE FUNCTION notify_user_change('user_id');
 CREATE TRIGGER notify_change AFTER DELETE ON site_members FOR EACH ROW EXECUTE FUNCTION notify_user_change('user_id');
 
--- Each *_documents view has exactly the fields of the OpenAPI schema of that name. Replies and pulls send row_to_json of it.
+-- Each *_documents view has the fields of the OpenAPI schema of that name. Replies and pulls send row_to_json of it.
+-- version and position only select and order rows; clients ignore them.
 CREATE FUNCTION format_instant(instant timestamptz) RETURNS text LANGUAGE sql STABLE
   RETURN to_char(instant AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
@@ -258,10 +270,10 @@ SELECT id, name, address, lat, lng, working_weekdays, federal_state, owner_id, a
 FROM sites;
 
 CREATE VIEW photo_documents AS
-SELECT id, defect_id, kind, format_instant(taken_at) AS taken_at, original_photo_id, upload_state, object_key, sha256
+SELECT id, defect_id, kind, format_instant(taken_at) AS taken_at, original_photo_id, upload_state, object_key, sha256,
+  position
 FROM photos;
 
--- The views below add version, which selects the rows of a pull and which clients ignore.
 CREATE VIEW scaffold_documents AS
 SELECT id, site_id, label, scaffold_class, load_kn_m2, width_class, scaffold_type, location_text, erector,
   erector_address, erector_phone, usage_restrictions, erected_on, dismantled_on, state, valid_until,
@@ -279,8 +291,7 @@ CREATE VIEW defect_documents AS
 SELECT id, site_id, scaffold_id, inspection_id, description, color, due_on, status, reporter_name,
   format_instant(created_at) AS created_at, format_instant(received_at) AS received_at, closed_remark, closer_name,
   format_instant(closed_at) AS closed_at,
-  (SELECT coalesce(json_agg(d ORDER BY p.position), '[]')
-    FROM photos p JOIN photo_documents d USING (id) WHERE p.defect_id = defects.id AND d.defect_id = defects.id) AS photos,
+  (SELECT coalesce(json_agg(p ORDER BY p.position), '[]') FROM photo_documents p WHERE p.defect_id = defects.id) AS photos,
   version
 FROM defects;
 

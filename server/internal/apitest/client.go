@@ -140,8 +140,9 @@ func (c *Client) TrySendBytes(method, path, contentType string, body []byte) (Re
 
 // EncodePhotoUpload returns the multipart body of POST /photos.
 func EncodePhotoUpload(defectID, photoID string, content []byte) (contentType string, body []byte, err error) {
-	var buffer bytes.Buffer
-	writer := multipart.NewWriter(&buffer)
+	const fieldBytes = 1024
+	buffer := bytes.NewBuffer(make([]byte, 0, len(content)+fieldBytes))
+	writer := multipart.NewWriter(buffer)
 	for name, value := range map[string]string{"client_id": photoID, "defect_id": defectID} {
 		if err := writer.WriteField(name, value); err != nil {
 			return "", nil, err

@@ -47,3 +47,23 @@ func (c *Client) AddMember(siteID string, role api.Role) *Client {
 		INSERT INTO site_members (site_id, user_id, role, joined_at) VALUES ($1, $2, $3, now())`, siteID, member.UserID, string(role))
 	return member
 }
+
+// PullAllPages pulls until has_more is false.
+func (c *Client) PullAllPages(cursor string) (pages []api.SyncPage) {
+	c.T.Helper()
+	for hasMore := true; hasMore; {
+		page := c.Pull(cursor)
+		pages, cursor, hasMore = append(pages, page), page.Cursor, page.HasMore
+	}
+	return pages
+}
+
+// ListInspectionIDs returns the ids in the order of pages.
+func ListInspectionIDs(pages ...api.SyncPage) (ids []string) {
+	for _, page := range pages {
+		for _, inspection := range page.Inspections {
+			ids = append(ids, inspection.ID.String())
+		}
+	}
+	return ids
+}

@@ -17,7 +17,10 @@ import (
 	"standfest/server/internal/domain"
 )
 
-const maxJSONBytes = 256 << 10
+const (
+	maxJSONBytes              = 256 << 10
+	maxBufferedMultipartBytes = 1 << 20
+)
 
 // bindBody returns the body that the guard normalized and validated. Decoding the bytes again would match keys
 // without case, and so bypass the schema.
@@ -45,7 +48,7 @@ func readJSON(c fiber.Ctx) (map[string]any, error) {
 	var content bytes.Buffer
 	if stream := c.Request().BodyStream(); stream != nil {
 		if _, err := content.ReadFrom(io.LimitReader(stream, maxJSONBytes+1)); err != nil {
-			return nil, fmt.Errorf("%w: read body: %w", fiber.ErrRequestTimeout, err)
+			return nil, newIncompleteBodyError(err)
 		}
 	}
 	if content.Len() > maxJSONBytes {
@@ -60,6 +63,12 @@ func readJSON(c fiber.Ctx) (map[string]any, error) {
 
 // readMultipartFields lists a file part with an empty value. The handler gets its content from Fiber.
 func readMultipartFields(c fiber.Ctx) (map[string]any, error) {
+	// Fiber spools a streamed file to disk in 4 KB writes, so a body of the app's usual size is read into memory first.
+	if length := c.Request().Header.ContentLength(); length > 0 && length <= maxBufferedMultipartBytes {
+		if len(c.Request().Body()) != length {
+			return nil, newIncompleteBodyError(io.ErrUnexpectedEOF)
+		}
+	}
 	form, err := c.MultipartForm()
 	if err != nil {
 		return nil, convertMultipartError(err)
@@ -83,7 +92,12 @@ func convertMultipartError(err error) error {
 		return errPhotoTooLarge
 	}
 	if _, isNetworkError := errors.AsType[net.Error](err); isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) {
-		return fmt.Errorf("%w: read multipart body: %w", fiber.ErrRequestTimeout, err)
+		return newIncompleteBodyError(err)
 	}
 	return domain.Errorf(domain.CodeMalformedRequest, "body is not multipart/form-data")
+}
+
+// newIncompleteBodyError is answered with 408, which the app retries.
+func newIncompleteBodyError(cause error) error {
+	return fmt.Errorf("%w: read body: %w", fiber.ErrRequestTimeout, cause)
 }

@@ -62,9 +62,9 @@ func TestTransactionHeldOpenAcrossAPullIsNotSkipped(t *testing.T) {
 	waitForSlowCheck().RequireStatus(http.StatusCreated)
 	waitForQueuedCheck().RequireStatus(http.StatusCreated)
 
-	require.Equal(t, []string{otherSiteCheckID}, listInspectionIDs(pageDuringTransaction))
+	require.Equal(t, []string{otherSiteCheckID}, apitest.ListInspectionIDs(pageDuringTransaction))
 	require.Equal(t, []string{slowCheck["client_id"].(string), queuedCheck["client_id"].(string)},
-		listInspectionIDs(owner.Pull(pageDuringTransaction.Cursor)))
+		apitest.ListInspectionIDs(owner.Pull(pageDuringTransaction.Cursor)))
 }
 
 func TestPushThatWaitedForARemovalIsRefused(t *testing.T) {
@@ -93,7 +93,7 @@ func TestPullsDuringParallelPushesMissNoRow(t *testing.T) {
 		for _, waitForResponse := range pendingPushes {
 			waitForResponse().RequireStatus(http.StatusCreated)
 			page := owner.Pull(cursor)
-			pulledIDs, cursor = append(pulledIDs, listInspectionIDs(page)...), page.Cursor
+			pulledIDs, cursor = append(pulledIDs, apitest.ListInspectionIDs(page)...), page.Cursor
 		}
 	}
 

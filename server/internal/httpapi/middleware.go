@@ -2,8 +2,10 @@ package httpapi
 
 import (
 	"errors"
+	"fmt"
 	"io"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"github.com/gofiber/fiber/v3"
@@ -35,6 +37,11 @@ func (s *Server) logRequest(c fiber.Ctx) error {
 	}
 	s.Logger.LogAttrs(c.Context(), level, "request", attributes...)
 	return nil
+}
+
+// convertPanic puts the stack into the request's log line.
+func convertPanic(_ fiber.Ctx, value any) error {
+	return fmt.Errorf("panic: %v\n%s", value, debug.Stack())
 }
 
 // discardUnreadBody lets a client finish sending a refused request. Otherwise it sees a reset connection in place of

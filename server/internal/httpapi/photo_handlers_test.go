@@ -1,14 +1,18 @@
 package httpapi_test
 
 import (
+	"bufio"
 	"bytes"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"image"
 	"image/jpeg"
+	"net"
 	"net/http"
 	"path/filepath"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/google/uuid"
@@ -153,4 +157,23 @@ func TestMalformedObjectKeyIsNotFound(t *testing.T) {
 	for _, key := range []string{"x", "%00", "%FF", "..%5Ctmp"} {
 		photo.author.Get("/photos/"+key).RequireError(http.StatusNotFound, domain.CodeNotFound)
 	}
+}
+
+func TestInterruptedUploadGetsARetryableAnswer(t *testing.T) {
+	photo := declarePhoto(t)
+	for _, byteCount := range []int{400 << 10, 4 << 20} {
+		contentType, body, err := apitest.EncodePhotoUpload(photo.defectID, photo.photoID, apitest.NewPaddedJPEG(byteCount))
+		require.NoError(t, err)
+		connection, err := net.Dial("tcp", strings.TrimPrefix(photo.author.Server.URL, "http://"))
+		require.NoError(t, err)
+
+		_, err = fmt.Fprintf(connection, "POST /photos HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer %s\r\nContent-Type: %s\r\nContent-Length: %d\r\n\r\n%s",
+			photo.author.Token, contentType, len(body), body[:len(body)/2])
+		require.NoError(t, errors.Join(err, connection.(*net.TCPConn).CloseWrite()))
+
+		response, err := http.ReadResponse(bufio.NewReader(connection), nil)
+		require.NoError(t, errors.Join(err, connection.Close()))
+		require.Equal(t, http.StatusRequestTimeout, response.StatusCode)
+	}
+	require.Empty(t, photo.listFiles())
 }

@@ -56,7 +56,7 @@ func NewApp(server *Server, middlewares []fiber.Handler) (*fiber.App, error) {
 		BodyLimit:                    multipartLimitBytes,
 		DisableHeadAutoRegister:      true,
 	})
-	app.Use(server.logRequest, recover.New(recover.Config{EnableStackTrace: true}), discardUnreadBody, setSecurityHeaders)
+	app.Use(server.logRequest, recover.New(recover.Config{PanicHandler: convertPanic}), discardUnreadBody, setSecurityHeaders)
 	for _, middleware := range middlewares {
 		app.Use(middleware)
 	}

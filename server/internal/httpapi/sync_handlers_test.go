@@ -21,23 +21,6 @@ func copyCheck(owner *apitest.Client, siteID, checkID string, copyCount int) {
 		WHERE original.id = $2`, siteID, checkID, copyCount)
 }
 
-func pullAllPages(client *apitest.Client, cursor string) (pages []api.SyncPage) {
-	for hasMore := true; hasMore; {
-		page := client.Pull(cursor)
-		pages, cursor, hasMore = append(pages, page), page.Cursor, page.HasMore
-	}
-	return pages
-}
-
-func listInspectionIDs(pages ...api.SyncPage) (ids []string) {
-	for _, page := range pages {
-		for _, inspection := range page.Inspections {
-			ids = append(ids, inspection.ID.String())
-		}
-	}
-	return ids
-}
-
 func TestPullReturnsOnlyNewerRows(t *testing.T) {
 	owner, _, scaffoldID := startSite(t)
 	cursor := owner.Pull("").Cursor
@@ -45,7 +28,7 @@ func TestPullReturnsOnlyNewerRows(t *testing.T) {
 
 	page := owner.Pull(cursor)
 
-	require.Equal(t, []string{checkID}, listInspectionIDs(page))
+	require.Equal(t, []string{checkID}, apitest.ListInspectionIDs(page))
 	require.Empty(t, page.Sites)
 	require.Empty(t, page.Scaffolds)
 }
@@ -63,7 +46,7 @@ func TestJoiningAnOldSitePullsItsWholeHistory(t *testing.T) {
 	page := newcomer.Pull(cursor)
 	require.Equal(t, siteID, page.Sites[0].ID.String())
 	require.Equal(t, scaffoldID, page.Scaffolds[0].ID.String())
-	require.Equal(t, []string{checkID}, listInspectionIDs(page))
+	require.Equal(t, []string{checkID}, apitest.ListInspectionIDs(page))
 }
 
 func TestRemovedAndReinvitedMemberPullsTheSiteAgain(t *testing.T) {
@@ -79,7 +62,7 @@ func TestRemovedAndReinvitedMemberPullsTheSiteAgain(t *testing.T) {
 
 	require.Equal(t, []api.UUID{uuid.MustParse(siteID)}, pageWhileRemoved.RemovedSiteIds)
 	require.Empty(t, pageWhileRemoved.Inspections)
-	require.Equal(t, []string{earlierCheckID, laterCheckID}, listInspectionIDs(foreman.Pull(pageWhileRemoved.Cursor)))
+	require.Equal(t, []string{earlierCheckID, laterCheckID}, apitest.ListInspectionIDs(foreman.Pull(pageWhileRemoved.Cursor)))
 }
 
 func TestCursorGrantsNoAccess(t *testing.T) {
@@ -110,9 +93,9 @@ func TestPagesHoldEachRowOnce(t *testing.T) {
 		copyCheck(owner, siteID, owner.Create("/inspections", apitest.NewDailyCheck(scaffoldID)), checkCount-1)
 	}
 
-	pages := pullAllPages(owner, "")
+	pages := owner.PullAllPages("")
 
-	ids := listInspectionIDs(pages...)
+	ids := apitest.ListInspectionIDs(pages...)
 	require.Len(t, pages, 3)
 	require.Len(t, ids, 2200)
 	require.Len(t, slices.Compact(slices.Sorted(slices.Values(ids))), 2200)

@@ -12,7 +12,7 @@ import (
 	"standfest/server/internal/domain"
 )
 
-// errRepeatedPush rolls back the transaction of a repeat, so that it costs no version and wakes no phone.
+// errRepeatedPush rolls back the transaction of a repeat, so that it costs no version.
 var errRepeatedPush = errors.New("push was applied before")
 
 // Push identifies an idempotent write.

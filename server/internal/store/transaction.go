@@ -86,7 +86,8 @@ func (s *Store) runTransaction(ctx context.Context, write func(*Transaction) err
 		tx.db = db
 		return write(tx)
 	})
-	if err == nil {
+	// A repeat is announced too, since the instance that applied the push may have died before it could.
+	if err == nil || errors.Is(err, errRepeatedPush) {
 		s.changedSites.add(tx.lockedSiteIDs)
 	}
 	return err
