@@ -2,6 +2,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"log/slog"
@@ -17,16 +18,23 @@ import (
 
 	"standfest/server/dev/devclock"
 	"standfest/server/dev/devdatabase"
+	"standfest/server/dev/devmail"
 	"standfest/server/internal/application"
 	"standfest/server/internal/config"
+	"standfest/server/internal/httpapi"
 )
 
-const preflightCacheSeconds = 3600
+const (
+	preflightCacheSeconds = 3600
+	// rateLimit is out of reach of the test suites, which all come from one address.
+	rateLimit = 1_000_000
+)
 
 type devSettings struct {
 	// Host is empty by default, so that a phone on the same network can connect.
 	Host           string     `env:"LISTEN_HOST"`
 	Port           string     `env:"PORT" envDefault:"8080"`
+	PublicURL      string     `env:"PUBLIC_URL"`
 	DataDirectory  string     `env:"DATA_DIRECTORY" envDefault:"../.dev-data"`
 	MaxConnections int        `env:"DATABASE_MAX_CONNECTIONS" envDefault:"6"`
 	TokenSecret    string     `env:"TOKEN_SECRET" envDefault:"standfest-development-token-secret"`
@@ -51,12 +59,19 @@ func serveAPI() error {
 	if err := devdatabase.CreateIfMissing(ctx, databaseURL); err != nil {
 		return err
 	}
+	mailSender, err := devmail.NewSender(filepath.Join(settings.DataDirectory, "mail"))
+	if err != nil {
+		return err
+	}
 	server, err := application.New(ctx, application.Options{
 		DatabaseURL:            databaseURL,
 		MaxDatabaseConnections: settings.MaxConnections,
 		PhotoDirectory:         filepath.Join(settings.DataDirectory, "photos"),
 		TokenSecret:            settings.TokenSecret,
 		PasswordCost:           bcrypt.MinCost,
+		PublicURL:              cmp.Or(settings.PublicURL, "http://localhost:"+settings.Port),
+		MailSender:             mailSender,
+		RateLimits:             httpapi.RateLimits{PerIP: rateLimit, PasswordAttempts: rateLimit, SignInMails: rateLimit, TeamRequests: rateLimit},
 		Clock:                  devclock.GetTime,
 		Logger:                 slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Middlewares:            []fiber.Handler{cors.New(cors.Config{MaxAge: preflightCacheSeconds}), devclock.ReadHeader},

@@ -16,6 +16,7 @@ import (
 	"standfest/server/internal/application"
 	"standfest/server/internal/config"
 	"standfest/server/internal/domain"
+	"standfest/server/internal/httpapi"
 	"standfest/server/internal/store"
 )
 
@@ -55,12 +56,19 @@ func serveAPI(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	mailSender, err := settings.SMTP.NewSender()
+	if err != nil {
+		return err
+	}
 	server, err := application.New(ctx, application.Options{
 		DatabaseURL:            settings.Database.URL,
 		MaxDatabaseConnections: settings.Database.MaxConnections,
 		PhotoDirectory:         settings.PhotoDirectory,
 		TokenSecret:            settings.TokenSecret,
 		PasswordCost:           passwordCost,
+		PublicURL:              settings.PublicURL,
+		MailSender:             mailSender,
+		RateLimits:             httpapi.NewRateLimits(settings.RateLimitPerIP),
 		Clock:                  domain.SystemClock,
 		Logger:                 logger,
 	})

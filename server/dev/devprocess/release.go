@@ -25,6 +25,12 @@ func NewReleaseSettings(directory, databaseURL, tokenSecret, port string) map[st
 		"TLS_KEY_FILE":         filepath.Join(directory, "key.pem"),
 		"TOKEN_SECRET":         tokenSecret,
 		"PHOTO_DIRECTORY":      filepath.Join(directory, "photos"),
+		"PUBLIC_URL":           "https://127.0.0.1:" + port,
+		"RATE_LIMIT_PER_IP":    "100000",
+		// No SMTP server runs, so mails stay queued.
+		"SMTP_HOST": "127.0.0.1",
+		"SMTP_PORT": port,
+		"SMTP_FROM": "standfest@example.test",
 	}
 }
 

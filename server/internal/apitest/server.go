@@ -20,6 +20,7 @@ import (
 	"standfest/server/dev/devclock"
 	"standfest/server/dev/devdatabase"
 	"standfest/server/internal/application"
+	"standfest/server/internal/httpapi"
 )
 
 const (
@@ -73,6 +74,9 @@ func StartServer(t *testing.T, configure ...func(*application.Options)) *Server 
 		PhotoDirectory:         t.TempDir(),
 		TokenSecret:            TokenSecret,
 		PasswordCost:           bcrypt.MinCost,
+		PublicURL:              "https://standfest.example",
+		MailSender:             mailbox,
+		RateLimits:             httpapi.NewRateLimits(10_000),
 		Clock:                  devclock.GetTime,
 		Logger:                 slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Middlewares:            []fiber.Handler{devclock.ReadHeader},

@@ -16,6 +16,8 @@ import (
 	"standfest/server/internal/auth"
 	"standfest/server/internal/domain"
 	"standfest/server/internal/httpapi"
+	"standfest/server/internal/job"
+	"standfest/server/internal/mail"
 	"standfest/server/internal/photo"
 	"standfest/server/internal/store"
 	"standfest/server/internal/websocket"
@@ -30,6 +32,9 @@ type Options struct {
 	PhotoDirectory         string
 	TokenSecret            string
 	PasswordCost           int
+	PublicURL              string
+	MailSender             mail.Sender
+	RateLimits             httpapi.RateLimits
 	Clock                  domain.Clock
 	Logger                 *slog.Logger
 	// Middlewares run before authentication.
@@ -38,8 +43,10 @@ type Options struct {
 
 // Application is a server whose database is migrated.
 type Application struct {
-	server *httpapi.Server
-	app    *fiber.App
+	server       *httpapi.Server
+	app          *fiber.App
+	mailDelivery job.MailDelivery
+	maintenance  job.Maintenance
 }
 
 // New opens the photo directory and the database. Serve closes the database.
@@ -65,13 +72,19 @@ func New(ctx context.Context, options Options) (*Application, error) {
 		Authenticator: authenticator,
 		Passwords:     passwords,
 		Hub:           websocket.NewHub(database, authenticator, options.Logger),
+		RateLimits:    options.RateLimits,
 		Logger:        options.Logger,
 	}
 	app, err := httpapi.NewApp(server, options.Middlewares)
 	if err != nil {
 		return nil, errors.Join(err, database.Close())
 	}
-	return &Application{server: server, app: app}, nil
+	return &Application{
+		server:       server,
+		app:          app,
+		mailDelivery: job.MailDelivery{Store: database, Sender: options.MailSender, PublicURL: options.PublicURL, Logger: options.Logger},
+		maintenance:  job.Maintenance{Store: database, Photos: photos, Clock: options.Clock, Logger: options.Logger},
+	}, nil
 }
 
 // Serve answers requests until ctx ends. It then finishes the running requests, and only after that stops the workers.
@@ -80,6 +93,8 @@ func (a *Application) Serve(ctx context.Context, listener net.Listener) error {
 	var workers sync.WaitGroup
 	workers.Go(func() { a.server.Store.PublishChanges(workerContext, a.server.Logger) })
 	workers.Go(func() { a.server.Hub.Run(workerContext) })
+	workers.Go(func() { a.mailDelivery.Run(workerContext) })
+	workers.Go(func() { a.maintenance.Run(workerContext) })
 
 	err := a.serveRequests(ctx, listener)
 	stopWorkers()

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"strings"
 )
 
 const minTokenSecretBytes = 32
@@ -18,6 +19,9 @@ type Database struct {
 // Config holds the settings of the release server. docs/deployment.md describes each.
 type Config struct {
 	Database        Database
+	SMTP            SMTP
+	PublicURL       string     `env:"PUBLIC_URL,notEmpty"`
+	RateLimitPerIP  int        `env:"RATE_LIMIT_PER_IP" envDefault:"300"`
 	ListenAddress   string     `env:"LISTEN_ADDRESS" envDefault:":8443"`
 	CertificateFile string     `env:"TLS_CERTIFICATE_FILE,notEmpty"`
 	KeyFile         string     `env:"TLS_KEY_FILE,notEmpty"`
@@ -38,6 +42,12 @@ func Load() (Config, error) {
 	}
 	if settings.Database.MaxConnections < 2 {
 		problems = append(problems, errors.New("DATABASE_MAX_CONNECTIONS must be at least 2"))
+	}
+	if !strings.HasPrefix(settings.PublicURL, "https://") {
+		problems = append(problems, errors.New("PUBLIC_URL must start with https://"))
+	}
+	if settings.RateLimitPerIP < 1 {
+		problems = append(problems, errors.New("RATE_LIMIT_PER_IP must be at least 1"))
 	}
 	return settings, errors.Join(problems...)
 }

@@ -31,3 +31,10 @@ func ValidateCredentials(email, password string) error {
 	fields.AddIf(len(password) > MaxPasswordBytes, "password", FieldTooLong)
 	return fields.Err()
 }
+
+// ParseEmail returns the normalized address, or an error for the field email.
+func ParseEmail(address string) (string, error) {
+	email, fields := NormalizeEmail(address), FieldErrors{}
+	fields.AddIf(!IsValidEmail(email), "email", FieldInvalid)
+	return email, fields.Err()
+}

@@ -36,7 +36,11 @@ func (s *Server) Login(c fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	user, err := s.Store.FindUserByEmail(c.Context(), domain.NormalizeEmail(request.Email))
+	email := domain.NormalizeEmail(request.Email)
+	if err := s.checkRateLimit(c, "login:"+email, s.RateLimits.PasswordAttempts); err != nil {
+		return err
+	}
+	user, err := s.Store.FindUserByEmail(c.Context(), email)
 	if err != nil {
 		return err
 	}
@@ -52,10 +56,7 @@ func (s *Server) Login(c fiber.Ctx) error {
 
 // Logout serves POST /auth/logout.
 func (s *Server) Logout(c fiber.Ctx) error {
-	if err := s.Store.RevokeSession(c.Context(), getCaller(c).SessionID); err != nil {
-		return err
-	}
-	return c.SendStatus(fiber.StatusNoContent)
+	return sendNoContent(c, s.Store.RevokeSession(c.Context(), getCaller(c).SessionID))
 }
 
 func (s *Server) sendSession(c fiber.Ctx, status int, session store.Session) error {

@@ -43,6 +43,14 @@ func (s *Server) handleError(c fiber.Ctx, err error) error {
 	return c.Status(status).JSON(body)
 }
 
+// sendNoContent answers 204 when the operation that returned err succeeded.
+func sendNoContent(c fiber.Ctx, err error) error {
+	if err != nil {
+		return err
+	}
+	return c.SendStatus(fiber.StatusNoContent)
+}
+
 // describeError is the one mapping from errors to HTTP. Only a domain.Error's text reaches the client.
 func describeError(err error) (int, *domain.Error) {
 	if refusal, ok := errors.AsType[*domain.Error](err); ok {

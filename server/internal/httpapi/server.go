@@ -36,6 +36,7 @@ type Server struct {
 	Authenticator auth.Authenticator
 	Passwords     *auth.PasswordHasher
 	Hub           *websocket.Hub
+	RateLimits    RateLimits
 	Logger        *slog.Logger
 }
 
@@ -60,6 +61,7 @@ func NewApp(server *Server, middlewares []fiber.Handler) (*fiber.App, error) {
 	for _, middleware := range middlewares {
 		app.Use(middleware)
 	}
+	server.registerIPLimit(app)
 	if err := server.registerGuards(app); err != nil {
 		return nil, err
 	}

@@ -37,7 +37,7 @@ func getOrDefault[T any](value *T, defaultValue T) T {
 	return *value
 }
 
-// formatArray returns a PostgreSQL array literal of UUIDs or integers. GORM would expand a slice into one parameter
+// formatArray returns a PostgreSQL array literal of UUIDs, integers or object keys. GORM would expand a slice into one parameter
 // per element, and so prepare a new statement for each length.
 func formatArray[T any](values []T) string {
 	elements := make([]string, len(values))

@@ -55,6 +55,9 @@ func (s *Store) CreateDefect(ctx context.Context, push Push, request api.NewDefe
 		if defect.Color != api.DefectColorRed {
 			return nil
 		}
+		if err := tx.announceBlock(push.Author, "red_defect", defect.Description, defect.ScaffoldID); err != nil {
+			return err
+		}
 		return tx.refreshScaffoldStates(defect.ScaffoldID)
 	})
 }

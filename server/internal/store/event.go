@@ -59,6 +59,9 @@ func (s *Store) ReportEvent(ctx context.Context, push Push, report api.EventRepo
 		if !domain.IsBlockingEvent(report.Kind) {
 			return nil
 		}
+		if err := tx.announceBlock(push.Author, string(report.Kind), report.Note.GetOrEmpty(), scaffoldIDs...); err != nil {
+			return err
+		}
 		return tx.refreshScaffoldStates(scaffoldIDs...)
 	})
 }

@@ -65,6 +65,9 @@ func (s *Store) CreateInspection(ctx context.Context, push Push, request api.New
 		if err := tx.insertRecords(inspection); err != nil {
 			return err
 		}
+		if err := tx.announceWithdrawal(push.Author, inspection); err != nil {
+			return err
+		}
 		return tx.refreshScaffoldStates(request.ScaffoldID)
 	})
 }

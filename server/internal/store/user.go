@@ -49,12 +49,8 @@ func (s *Store) RegisterUser(ctx context.Context, email, passwordHash string, pr
 	err = s.runTransaction(ctx, func(tx *Transaction) error {
 		user := newUser(email, profile, tx.now)
 		user.PasswordHash = &passwordHash
-		err := tx.db.Create(&user).Error
-		if isUniqueViolation(err) {
-			return domain.Errorf(domain.CodeEmailTaken, "email already has an account")
-		}
-		if err != nil {
-			return fmt.Errorf("insert user %s: %w", user.ID, err)
+		if err := tx.insertUser(user); err != nil {
+			return err
 		}
 		session, err = tx.createSession(Session{UserID: user.ID})
 		return err
@@ -62,10 +58,25 @@ func (s *Store) RegisterUser(ctx context.Context, email, passwordHash string, pr
 	return session, err
 }
 
+func (tx *Transaction) insertUser(user User) error {
+	err := tx.db.Create(&user).Error
+	if isUniqueViolation(err) {
+		return domain.Errorf(domain.CodeEmailTaken, "email already has an account")
+	}
+	if err != nil {
+		return fmt.Errorf("insert user %s: %w", user.ID, err)
+	}
+	return nil
+}
+
 // FindUserByEmail returns the zero User, which has no password, for an unknown address. email must be normalized.
 func (s *Store) FindUserByEmail(ctx context.Context, email string) (User, error) {
+	return findUserByEmail(s.db.WithContext(ctx), email)
+}
+
+func findUserByEmail(db *gorm.DB, email string) (User, error) {
 	var user User
-	if err := s.db.WithContext(ctx).Limit(1).Find(&user, "email = ?", email).Error; err != nil {
+	if err := db.Limit(1).Find(&user, "email = ?", email).Error; err != nil {
 		return User{}, fmt.Errorf("load user by email: %w", err)
 	}
 	return user, nil
@@ -81,11 +92,16 @@ func loadProfile(db *gorm.DB, userID uuid.UUID) (api.Profile, error) {
 	if err := db.Take(&user, "id = ?", userID).Error; err != nil {
 		return api.Profile{}, fmt.Errorf("load user %s: %w", userID, err)
 	}
+	deletionRequest, err := findDeletionRequest(db, userID)
+	if err != nil {
+		return api.Profile{}, err
+	}
 	return api.Profile{
 		ID: user.ID, Email: user.Email, EmailVerified: user.EmailVerified, HasPassword: user.PasswordHash != nil,
 		Name: user.Name, Company: user.Company, Role: user.Role, Language: user.Language, CreatedAt: user.CreatedAt.UTC(),
 		NotifyWeekly: user.NotifyWeekly, NotifyBeforeExpiry: user.NotifyBeforeExpiry, NotifyLeadDays: user.NotifyLeadDays,
 		NotifyDue: user.NotifyDue, NotifyOverdue: user.NotifyOverdue, NotifyBlockMail: user.NotifyBlockMail,
+		DeletionRequest: deletionRequest,
 	}, nil
 }
 
