@@ -3,9 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { passwordFormSchema } from '@/domain/accountForms';
@@ -35,13 +34,10 @@ export function PasswordPromptScreen() {
       title={t('auth.password.title')}
       subtitle={t(hasPassword ? 'auth.password.resetSubtitle' : 'auth.password.missingSubtitle')}
     >
-      <FormTextField
-        {...NEW_PASSWORD_INPUT_PROPS}
+      <NewPasswordField
         control={form.control}
         name="new_password"
         label={t('auth.fields.newPassword')}
-        hint={t('auth.fields.passwordHint')}
-        returnKeyType="go"
         onSubmitEditing={submit}
       />
       {formError && <Notice tone="red" message={formError} />}

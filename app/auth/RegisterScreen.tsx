@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { EmailField } from '@/components/auth/EmailField';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { ProfileFields } from '@/components/auth/ProfileFields';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { registerFormSchema } from '@/domain/accountForms';
@@ -48,24 +48,18 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
       <FormProvider {...form}>
         <ProfileFields />
       </FormProvider>
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.fields.email')}
-        placeholder={t('auth.fields.emailPlaceholder')}
         autoComplete="email"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
-        {...NEW_PASSWORD_INPUT_PROPS}
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
-        hint={t('auth.fields.passwordHint')}
-        returnKeyType="go"
         onSubmitEditing={submit}
       />
       {formError && <Notice tone="red" message={formError} />}

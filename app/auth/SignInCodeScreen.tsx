@@ -4,9 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { CODE_INPUT_PROPS } from '@/components/auth/inputProps';
+import { CodeField } from '@/components/auth/CodeField';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { codeFormSchema } from '@/domain/accountForms';
@@ -58,8 +57,7 @@ export function SignInCodeScreen({ navigation, route: { params } }: ScreenProps<
       onBack={() => navigation.goBack()}
       notices={isPasswordReset && <Notice icon="lock-open-outline" message={t('auth.code.resetNote')} />}
     >
-      <FormTextField
-        {...CODE_INPUT_PROPS}
+      <CodeField
         control={form.control}
         name="code"
         label={t('auth.code.label')}

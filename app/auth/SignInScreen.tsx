@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { AuthLink } from '@/components/auth/AuthLink';
-import { EMAIL_INPUT_PROPS } from '@/components/auth/inputProps';
+import { EmailField } from '@/components/auth/EmailField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
@@ -51,12 +51,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
       }
     >
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.fields.email')}
-        placeholder={t('auth.fields.emailPlaceholder')}
         autoComplete="username"
         returnKeyType="next"
         submitBehavior="submit"

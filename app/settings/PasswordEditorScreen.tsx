@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/inputProps';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
@@ -64,13 +64,10 @@ export function PasswordEditorScreen({ navigation }: ScreenProps<'PasswordEditor
           onSubmitEditing={() => form.setFocus('new_password')}
         />
       )}
-      <FormTextField
-        {...NEW_PASSWORD_INPUT_PROPS}
+      <NewPasswordField
         control={form.control}
         name="new_password"
         label={t('auth.fields.newPassword')}
-        hint={t('auth.fields.passwordHint')}
-        returnKeyType="go"
         onSubmitEditing={submit}
       />
       <Notice icon="phone-portrait-outline" message={t('settings.password.note')} />

@@ -2,14 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EMAIL_INPUT_PROPS } from '@/components/auth/inputProps';
+import { EmailField } from '@/components/auth/EmailField';
 import { RoleField } from '@/components/auth/RoleField';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
@@ -66,12 +65,9 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
       ) : (
         <OnlineOnlyNotice message={t('team.offline')} />
       )}
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.fields.email')}
-        placeholder={t('auth.fields.emailPlaceholder')}
         hint={t('team.invite.emailHint')}
         autoComplete="off"
         returnKeyType="done"

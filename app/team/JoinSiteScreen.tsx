@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { CODE_INPUT_PROPS } from '@/components/auth/inputProps';
+import { CodeField } from '@/components/auth/CodeField';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { codeFormSchema } from '@/domain/accountForms';
@@ -41,8 +40,7 @@ export function JoinSiteScreen({ navigation, route }: ScreenProps<'JoinSite'>) {
       onBack={() => navigation.goBack()}
       notices={!formError && <OnlineOnlyNotice message={t('team.join.offline')} />}
     >
-      <FormTextField
-        {...CODE_INPUT_PROPS}
+      <CodeField
         control={form.control}
         name="code"
         label={t('team.join.label')}

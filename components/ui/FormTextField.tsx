@@ -2,7 +2,7 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
-type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+export type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
 > & {
