@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressControl } from '@/dev/testing/formActions';
+import { fillFields, openTab, pressControl } from '@/dev/testing/formActions';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/renderApp';
 import { addMember, registerUser } from '@/dev/testing/testServer';
 import { DEFAULT_DAILY_TEMPLATE } from '@/domain/checklists';
@@ -14,7 +14,7 @@ function createTemplate(length: number): TemplateItem[] {
 
 async function openEditor(phone: TestDevice): Promise<void> {
   await renderApp(phone);
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl(/Daily check questions/);
   await pressControl(/Schulstraße/);
 }

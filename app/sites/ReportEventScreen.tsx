@@ -16,7 +16,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { type EventFormInput, type EventFormOutput, eventFormSchema } from '@/domain/eventForm';
 import type { SiteOverview } from '@/domain/overview';
 import { isStanding, sortScaffolds } from '@/domain/siteSummary';
-import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useSite, useToday } from '@/hooks/useSnapshot';
 import { useIsOffline } from '@/hooks/useSyncStatus';
@@ -47,7 +47,7 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
   const account = useAccount();
   const today = useToday();
   const isOffline = useIsOffline();
-  const runConfirmed = useConfirmedAction();
+  const { runAction } = useAction();
   const scrollRef = useRef<FormScrollRef>(null);
 
   const standing = sortScaffolds(scaffolds.filter(isStanding));
@@ -68,13 +68,15 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
   async function blockScaffolds(values: EventFormOutput) {
-    const isSaved = await runConfirmed({
-      title: t('events.confirm.title', { count }),
-      message: `${t('events.consequence', { count })} ${t(isOffline ? 'events.confirm.offline' : 'events.confirm.online')}`,
-      confirmLabel: t('events.confirm.action'),
-      icon: 'hand-left',
-      isDestructive: true,
-      save: () => reportEvent(account, { siteId: site.id, ...values }),
+    const isSaved = await runAction({
+      confirmation: {
+        title: t('events.confirm.title', { count }),
+        message: `${t('events.consequence', { count })} ${t(isOffline ? 'events.confirm.offline' : 'events.confirm.online')}`,
+        confirmLabel: t('events.confirm.action'),
+        icon: 'hand-left',
+        isDestructive: true,
+      },
+      perform: () => reportEvent(account, { siteId: site.id, ...values }),
       successMessage: t('events.saved', { count }),
     });
     if (!isSaved) return;

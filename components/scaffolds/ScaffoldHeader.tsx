@@ -5,7 +5,7 @@ import { MenuHeader } from '@/components/navigation/MenuHeader';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAccount } from '@/contexts/AccountContext';
 import type { ScaffoldOverview } from '@/domain/overview';
-import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useAction } from '@/hooks/useAction';
 import { useMarkUnusedToday } from '@/hooks/useMarkUnusedToday';
 import { useSitePermissions } from '@/hooks/useSnapshot';
 import { dismantleScaffold } from '@/services/scaffoldService';
@@ -17,7 +17,7 @@ export function ScaffoldHeader({ overview, site, isReadOnly }: ScaffoldHeaderPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const runConfirmed = useConfirmedAction();
+  const { runAction } = useAction();
   const markUnusedToday = useMarkUnusedToday();
   const { canDismantle } = useSitePermissions(site);
   const { scaffold, status, todayCheck } = overview;
@@ -57,13 +57,15 @@ export function ScaffoldHeader({ overview, site, isReadOnly }: ScaffoldHeaderPro
       icon: 'remove-circle-outline',
       isDestructive: true,
       onPress: () =>
-        void runConfirmed({
-          title: t('scaffolds.dismantle.title'),
-          message: t('scaffolds.dismantle.message'),
-          confirmLabel: t('scaffolds.dismantle.confirm'),
-          icon: 'remove-circle-outline',
-          isDestructive: true,
-          save: () => dismantleScaffold(account, scaffold.id),
+        void runAction({
+          confirmation: {
+            title: t('scaffolds.dismantle.title'),
+            message: t('scaffolds.dismantle.message'),
+            confirmLabel: t('scaffolds.dismantle.confirm'),
+            icon: 'remove-circle-outline',
+            isDestructive: true,
+          },
+          perform: () => dismantleScaffold(account, scaffold.id),
           successMessage: t('scaffolds.dismantle.saved'),
         }),
     });

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowSpinner } from '@/components/ui/RowSpinner';
 import { useAccount } from '@/contexts/AccountContext';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAction } from '@/hooks/useAction';
 import { requestDeletion } from '@/services/deletionService';
 
 import { ExplanationItem } from './ExplanationItem';
@@ -22,7 +22,7 @@ const CONSEQUENCES = [
 export function DeletionRow() {
   const { t } = useTranslation();
   const account = useAccount();
-  const { isRunning, runAction } = useServerAction();
+  const { isRunning, runAction } = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handleConfirm(): void {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useAccount } from '@/contexts/AccountContext';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAction } from '@/hooks/useAction';
 import { withdrawDeletion } from '@/services/deletionService';
 import type { DeletionRequest } from '@/types/records';
 import { formatInstantDate } from '@/utils/formatDate';
@@ -13,7 +13,7 @@ import { ExplanationItem } from './ExplanationItem';
 export function OpenDeletionCard({ request }: { request: DeletionRequest }) {
   const { t } = useTranslation();
   const account = useAccount();
-  const { runAction } = useServerAction();
+  const { runAction } = useAction();
   return (
     <Card>
       <ExplanationItem

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowSpinner } from '@/components/ui/RowSpinner';
 import { useAccount } from '@/contexts/AccountContext';
 import { countOutboxItems } from '@/domain/mutations';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAction } from '@/hooks/useAction';
 import { useProfile, useSnapshot } from '@/hooks/useSnapshot';
 import { signOut } from '@/services/sessionService';
 
@@ -13,7 +13,7 @@ export function SignOutRow() {
   const account = useAccount();
   const { email } = useProfile();
   const count = useSnapshot(({ outbox }) => countOutboxItems(outbox));
-  const { isRunning, runAction } = useServerAction();
+  const { isRunning, runAction } = useAction();
 
   function handleSignOut(): void {
     const warning = {

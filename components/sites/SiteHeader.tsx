@@ -6,7 +6,7 @@ import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAccount } from '@/contexts/AccountContext';
 import type { SiteOverview } from '@/domain/overview';
 import { isStanding, listScaffoldIdsDueForCheck } from '@/domain/siteSummary';
-import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useAction } from '@/hooks/useAction';
 import { useMarkUnusedToday } from '@/hooks/useMarkUnusedToday';
 import { useSitePermissions } from '@/hooks/useSnapshot';
 import { editSite } from '@/services/siteService';
@@ -15,7 +15,7 @@ export function SiteHeader({ siteOverview }: { siteOverview: SiteOverview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const runConfirmed = useConfirmedAction();
+  const { runAction } = useAction();
   const markUnusedToday = useMarkUnusedToday();
   const { site, isDownloaded, scaffolds } = siteOverview;
   const { canEditSite, canArchive } = useSitePermissions(site);
@@ -53,13 +53,15 @@ export function SiteHeader({ siteOverview }: { siteOverview: SiteOverview }) {
       icon,
       isDestructive: !site.archived,
       onPress: () =>
-        void runConfirmed({
-          title: t(`sites.${change}.title`),
-          message: t(`sites.${change}.message`),
-          confirmLabel: t(`sites.${change}.confirm`),
-          icon,
-          isDestructive: !site.archived,
-          save: () => editSite(account, siteId, { archived: !site.archived }),
+        void runAction({
+          confirmation: {
+            title: t(`sites.${change}.title`),
+            message: t(`sites.${change}.message`),
+            confirmLabel: t(`sites.${change}.confirm`),
+            icon,
+            isDestructive: !site.archived,
+          },
+          perform: () => editSite(account, siteId, { archived: !site.archived }),
           successMessage: t(`sites.${change}.saved`),
         }),
     });

@@ -6,7 +6,7 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowSpinner } from '@/components/ui/RowSpinner';
 import { useAccount } from '@/contexts/AccountContext';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAction } from '@/hooks/useAction';
 import { resendInvitation, revokeInvitation } from '@/services/teamService';
 import type { Invitation } from '@/types/records';
 import { formatInstantDate } from '@/utils/formatDate';
@@ -17,7 +17,7 @@ type InvitationRowProps = { siteId: string; invitation: Invitation; onChange: ()
 export function InvitationRow({ siteId, invitation, onChange }: InvitationRowProps) {
   const { t } = useTranslation();
   const account = useAccount();
-  const { isRunning, runAction } = useServerAction();
+  const { isRunning, runAction } = useAction();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id, email, role } = invitation;
   const date = formatInstantDate(invitation.expires_at);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowSpinner } from '@/components/ui/RowSpinner';
 import { useAccount } from '@/contexts/AccountContext';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAction } from '@/hooks/useAction';
 import { leaveSite } from '@/services/teamService';
 import type { Site } from '@/types/records';
 
@@ -12,7 +12,7 @@ export function LeaveSiteRow({ site }: { site: Site }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const { isRunning, runAction } = useServerAction();
+  const { isRunning, runAction } = useAction();
 
   function handleLeave(): void {
     void runAction({

@@ -10,7 +10,7 @@ import { SelectSheet } from '@/components/ui/SelectSheet';
 import { useAccount } from '@/contexts/AccountContext';
 import { ROLES } from '@/domain/accountForms';
 import { canChangeMemberRole, canRemoveMember } from '@/domain/permissions';
-import { useServerAction } from '@/hooks/useServerAction';
+import { useAction } from '@/hooks/useAction';
 import { useSitePermissions } from '@/hooks/useSnapshot';
 import { changeMemberRole, removeMember, transferOwnership } from '@/services/teamService';
 import type { Role, Site, SiteMember } from '@/types/records';
@@ -22,7 +22,7 @@ export function MemberRow({ site, member }: MemberRowProps) {
   const { t } = useTranslation();
   const account = useAccount();
   const { canTransferOwnership } = useSitePermissions(site);
-  const { isRunning, runAction } = useServerAction();
+  const { isRunning, runAction } = useAction();
   const [openSheet, setOpenSheet] = useState<'actions' | 'role' | null>(null);
   const { user_id: userId, name } = member;
   const isOwner = userId === site.owner_id;

@@ -10,3 +10,8 @@ export async function fillFields(values: Record<string, string>): Promise<void> 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
+
+/** By label, since a tab has the role `tab` on Android and `button` on iOS. */
+export async function openTab(label: string): Promise<void> {
+  await fireEventAsync.press(await screen.findByLabelText(label));
+}

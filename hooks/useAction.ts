@@ -4,25 +4,27 @@ import { confirm, type ConfirmOptions, showToast } from '@/stores/feedbackStore'
 
 import { useErrorAlert } from './useErrorMessage';
 
-export interface ServerAction {
+export interface UserAction {
   confirmation?: ConfirmOptions;
-  perform(): Promise<void>;
+  perform(): Promise<unknown>;
   successMessage: string;
 }
 
-/** `runAction` asks, performs, and reports the outcome in a toast or a dialog. It never rejects. */
-export function useServerAction(): { isRunning: boolean; runAction(action: ServerAction): Promise<void> } {
+/** `runAction` asks, performs, and reports the outcome in a toast or a dialog. It resolves to whether `perform` succeeded. */
+export function useAction(): { isRunning: boolean; runAction(action: UserAction): Promise<boolean> } {
   const showErrorAlert = useErrorAlert();
   const [isRunning, setIsRunning] = useState(false);
 
-  async function runAction({ confirmation, perform, successMessage }: ServerAction): Promise<void> {
-    if (confirmation && !(await confirm(confirmation))) return;
+  async function runAction({ confirmation, perform, successMessage }: UserAction): Promise<boolean> {
+    if (confirmation && !(await confirm(confirmation))) return false;
     setIsRunning(true);
     try {
       await perform();
       showToast(successMessage);
+      return true;
     } catch (error) {
       showErrorAlert(error);
+      return false;
     } finally {
       setIsRunning(false);
     }
