@@ -24,7 +24,7 @@ func requireStartupError(t *testing.T, release *deployment, variable string) str
 }
 
 func TestMissingSettingIsNamed(t *testing.T) {
-	for _, variable := range []string{"DATABASE_URL", "TLS_CERTIFICATE_FILE", "TLS_KEY_FILE", "TOKEN_SECRET", "PHOTO_DIRECTORY"} {
+	for _, variable := range []string{"DATABASE_URL", "TLS_CERTIFICATE_FILE", "TLS_KEY_FILE", "TOKEN_SECRET", "PHOTO_DIRECTORY", "PUBLIC_URL", "SMTP_HOST", "SMTP_FROM"} {
 		t.Run(variable, func(t *testing.T) {
 			release := newDeployment(t, unreachableDatabaseURL)
 			delete(release.settings, variable)

@@ -65,9 +65,12 @@ func readJSON(c fiber.Ctx) (map[string]any, error) {
 func readMultipartFields(c fiber.Ctx) (map[string]any, error) {
 	// Fiber spools a streamed file to disk in 4 KB writes, so a body of the app's usual size is read into memory first.
 	if length := c.Request().Header.ContentLength(); length > 0 && length <= maxBufferedMultipartBytes {
-		if len(c.Request().Body()) != length {
-			return nil, newIncompleteBodyError(io.ErrUnexpectedEOF)
+		// Request.Body would do the same, but leave a buffer of this size with every connection.
+		content := make([]byte, length)
+		if _, err := io.ReadFull(c.Request().BodyStream(), content); err != nil {
+			return nil, newIncompleteBodyError(err)
 		}
+		c.Request().SetBodyRaw(content)
 	}
 	form, err := c.MultipartForm()
 	if err != nil {

@@ -54,7 +54,7 @@ func TestRemovedAndReinvitedMemberPullsTheSiteAgain(t *testing.T) {
 	foreman := owner.AddMember(siteID, api.RoleForeman)
 	earlierCheckID := foreman.Create("/inspections", apitest.NewDailyCheck(scaffoldID))
 	cursor := foreman.Pull("").Cursor
-	leaveSite(owner, siteID, foreman)
+	owner.Send(http.MethodDelete, "/sites/"+siteID+"/members/"+foreman.UserID, nil).RequireStatus(http.StatusNoContent)
 	laterCheckID := owner.Create("/inspections", apitest.NewDailyCheck(scaffoldID))
 
 	pageWhileRemoved := foreman.Pull(cursor)
@@ -139,11 +139,10 @@ func TestPullIsCompressed(t *testing.T) {
 	require.True(t, response.Uncompressed, "net/http decompressed the body")
 }
 
+// joinSite invites member, who enters the mailed code unless their address is already verified.
 func joinSite(owner *apitest.Client, siteID string, member *apitest.Client) {
-	owner.Server.ExecuteSQL(owner.T, `WITH site AS (UPDATE sites SET sync_version = sync_version + 1, version = sync_version + 1 WHERE id = $1)
-		INSERT INTO site_members VALUES ($1, $2, 'foreman', now())`, siteID, member.UserID)
-}
-
-func leaveSite(owner *apitest.Client, siteID string, member *apitest.Client) {
-	owner.Server.ExecuteSQL(owner.T, "DELETE FROM site_members WHERE site_id = $1 AND user_id = $2", siteID, member.UserID)
+	result := apitest.Decode[api.InvitationResult](inviteAddress(owner, siteID, member.Email).RequireStatus(http.StatusCreated))
+	if !result.Joined {
+		acceptInvitation(member, owner.Server.TakeCode(owner.T, member.Email)).RequireStatus(http.StatusOK)
+	}
 }

@@ -11,7 +11,6 @@ import (
 	"os"
 	"path/filepath"
 	"regexp"
-	"time"
 
 	"github.com/google/uuid"
 	"golang.org/x/sync/semaphore"
@@ -24,7 +23,6 @@ const (
 	directoryMode      = 0o750
 	temporaryDirectory = "tmp"
 	thumbnailSuffix    = ".thumbnail"
-	abandonedFileAge   = time.Hour
 	keyHashLength      = 16
 )
 
@@ -55,9 +53,6 @@ func OpenStorage(directory string) (*Storage, error) {
 	}
 	if err := syncDirectory(directory); err != nil {
 		return nil, fmt.Errorf("sync PHOTO_DIRECTORY: %w", err)
-	}
-	if err := removeAbandonedFiles(filepath.Join(directory, temporaryDirectory)); err != nil {
-		return nil, fmt.Errorf("clean PHOTO_DIRECTORY: %w", err)
 	}
 	return &Storage{directory: directory, decodeBudget: semaphore.NewWeighted(decodeBudgetBytes)}, nil
 }
@@ -136,24 +131,6 @@ func (s *Storage) writeAtomically(write func(io.Writer) (path string, err error)
 		return errors.Join(err, os.Remove(temporaryFile.Name()))
 	}
 	return syncDirectory(filepath.Dir(path))
-}
-
-// removeAbandonedFiles deletes what a killed process left behind. A younger file may belong to another instance.
-func removeAbandonedFiles(directory string) error {
-	entries, err := os.ReadDir(directory)
-	if err != nil {
-		return err
-	}
-	for _, entry := range entries {
-		info, err := entry.Info()
-		if err == nil && time.Since(info.ModTime()) > abandonedFileAge {
-			err = os.Remove(filepath.Join(directory, entry.Name()))
-		}
-		if err != nil && !errors.Is(err, fs.ErrNotExist) {
-			return err
-		}
-	}
-	return nil
 }
 
 func syncDirectory(path string) error {

@@ -14,6 +14,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -39,7 +40,7 @@ func Open(ctx context.Context, databaseURL string, maxConnections int, clock dom
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUUIDCodec))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(connectionIdleTimeout)
@@ -56,6 +57,12 @@ func Open(ctx context.Context, databaseURL string, maxConnections int, clock dom
 		return nil, errors.Join(fmt.Errorf("open GORM: %w", err), pool.Close())
 	}
 	return &Store{db: db, pool: pool, connectionConfig: connectionConfig, clock: clock, changedSites: newChangeQueue()}, nil
+}
+
+// registerUUIDCodec sends a uuid.UUID as its 16 bytes. Otherwise pgx formats it, fails to encode that, and parses it again.
+func registerUUIDCodec(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 // Close closes the connection pool.
