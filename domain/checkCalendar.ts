@@ -2,7 +2,7 @@ import type { CalendarDate, Defect, ScaffoldEvent, Site, Stored } from '@/types/
 
 import { addDays, addMonths, getIsoWeekday, listDates, toCalendarDate } from './calendarDate';
 import type { InspectionHeader, ScaffoldFields } from './overview';
-import { deriveScaffoldStatus, isRelease } from './scaffoldStatus';
+import { deriveScaffoldStatus, isVoidRelease } from './scaffoldStatus';
 import { isWorkingDay, type WorkingDayRules } from './workingDays';
 
 export const DAYS_PER_WEEK = 7;
@@ -36,9 +36,7 @@ export interface CheckDay<Row extends InspectionHeader = InspectionHeader> {
 
 function wasReleasedAtEndOfDay(input: CheckCalendarInput<InspectionHeader>, date: CalendarDate): boolean {
   const { scaffold } = input;
-  const inspections = input.inspections.filter(
-    (row) => row.kind === 'qualified' && !(row.sync_state === 'failed' && isRelease(row.result)),
-  );
+  const inspections = input.inspections.filter((row) => row.kind === 'qualified' && !isVoidRelease(row));
   const { status } = deriveScaffoldStatus({
     today: date,
     dismantled: scaffold.dismantled_on !== null && scaffold.dismantled_on <= date,

@@ -10,6 +10,7 @@ import {
   isBlockingEvent,
   isRelease,
   isSameConfiguration,
+  isVoidRelease,
 } from './scaffoldStatus';
 
 /** One scaffold's records, oldest first. */
@@ -60,9 +61,7 @@ function findOpeningRelease(input: ScaffoldReportInput): OpeningRelease | null {
   const { scaffold } = input.overview;
   if (scaffold.dismantled_on !== null && scaffold.dismantled_on < from) return null;
 
-  const inspections = input.inspections.filter(
-    (row) => row.kind === 'qualified' && !(row.sync_state === 'failed' && isRelease(row.result)),
-  );
+  const inspections = input.inspections.filter((row) => row.kind === 'qualified' && !isVoidRelease(row));
   const inspection = findDecidingInspection(inspections.filter((row) => row.performed_on < from));
   if (!inspection) return null;
   if (!isRelease(inspection.result) || !inspection.next_deadline)

@@ -7,6 +7,7 @@ import type {
   InspectionResult,
   ScaffoldEvent,
   ScaffoldState,
+  Stored,
 } from '@/types/records';
 
 export type ScaffoldStatus = ScaffoldState | 'overdue';
@@ -38,6 +39,11 @@ export interface DerivedStatus {
 
 export function isRelease(result: InspectionResult): boolean {
   return result === 'released' || result === 'conditional';
+}
+
+/** A release that the server refused does not count. */
+export function isVoidRelease({ result, sync_state }: Stored<Pick<Inspection, 'result'>>): boolean {
+  return sync_state === 'failed' && isRelease(result);
 }
 
 export function isBlockingEvent(kind: EventKind): boolean {

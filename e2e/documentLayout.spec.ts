@@ -32,7 +32,9 @@ async function printReport(
 ): Promise<PdfContents> {
   const { html } = await buildReport(account, { ...request, ...(await createDocumentLocale(language)) });
   const pdf = await printPdf(browser, html, test.info().outputPath(`record-${language}.pdf`));
-  console.log(`${test.info().title} (${language}): ${pdf.pageCount} pages, ${pdf.sizeBytes} bytes`);
+  console.log(
+    `${test.info().title} (${language}): ${pdf.pageCount} pages, ${pdf.sizeBytes} bytes, HTML length ${html.length}`,
+  );
   return pdf;
 }
 
@@ -120,6 +122,27 @@ for (const language of ['en', 'de'] as const) {
     expect((await printTags(browser, account, language)).pageCount).toBe(2);
   });
 }
+
+test('a tag with the most text that is set in large type takes one page', async ({ browser }) => {
+  const { account } = await createTestPhone();
+  const name = 'Gerüstbau Hammermann und Wommelsdorff GmbH Niederlassung Wuppertal';
+  await editProfile(account, { company: name.slice(0, 45) });
+  const { scaffoldId } = await addScaffold(account, {
+    label: name.slice(0, 28),
+    location_text: name.slice(0, 38),
+    scaffold_type: 'roof_catch',
+    erector: name.slice(0, 60),
+    erector_address: name.slice(0, 60),
+    erector_phone: '+49 221 4710 230',
+    usage_restrictions: 'Nur eine Lage belasten. '.repeat(4),
+  });
+  await releaseScaffold(account, scaffoldId, {
+    result: 'conditional',
+    remarks: 'Kein Material auf Lage 4. '.repeat(4),
+  });
+
+  expect((await printTags(browser, account, 'de')).pageCount).toBe(1);
+});
 
 test('conditions that do not fit on the tag are printed in full on an annex', async ({ browser }) => {
   const { account } = await createLongNamedSite(LONG_REMARK);

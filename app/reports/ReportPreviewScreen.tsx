@@ -42,8 +42,8 @@ export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>) {
       isScrollable={false}
     >
       <DocumentPreview document={document}>
-        <Text variant="caption" color="textSecondary" align="center" numberOfLines={2}>
-          {document.fileName}
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('report.export.zoomHint')}
         </Text>
         {document.missingPhotoCount > 0 && (
           <Notice

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { type Appearance, RESULT_APPEARANCE } from '@/constants/statusAppearance';
 import { spacing } from '@/constants/theme';
-import { isRelease } from '@/domain/scaffoldStatus';
+import { isVoidRelease } from '@/domain/scaffoldStatus';
 import type { IconName } from '@/types/icon';
 import type { Inspection, Stored } from '@/types/records';
 import { formatConfiguration } from '@/utils/formatScaffold';
@@ -22,7 +22,7 @@ const VOID_APPEARANCE: Appearance = { tone: 'grey', icon: 'close' };
 export function InspectionSummary({ inspection }: { inspection: Stored<Inspection> }) {
   const { t } = useTranslation();
   const { result, reason, next_deadline, lat, lng } = inspection;
-  const isVoidRelease = inspection.sync_state === 'failed' && isRelease(result);
+  const isVoid = isVoidRelease(inspection);
   const facts: Fact[] = [
     {
       icon: 'chatbox-outline',
@@ -60,10 +60,10 @@ export function InspectionSummary({ inspection }: { inspection: Stored<Inspectio
   return (
     <>
       <Card style={styles.card}>
-        <IconDisc {...(isVoidRelease ? VOID_APPEARANCE : RESULT_APPEARANCE[result])} size={56} />
+        <IconDisc {...(isVoid ? VOID_APPEARANCE : RESULT_APPEARANCE[result])} size={56} />
         <View style={styles.texts}>
           <Text role="heading" variant="title">
-            {isVoidRelease ? t('inspections.detail.voidRelease') : t(`terms.result.${result}`)}
+            {isVoid ? t('inspections.detail.voidRelease') : t(`terms.result.${result}`)}
           </Text>
           <Text variant="small" color="textSecondary">
             {t('inspections.detail.recordedAt', { time: formatDateTime(inspection.performed_at) })}

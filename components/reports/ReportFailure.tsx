@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { REPORT_LIMITS, ReportTooLargeError } from '@/services/report/reportService';
+import { ReportTooLargeError } from '@/services/report/reportService';
 
 type ReportFailureProps = { error: unknown; onRetry: () => void };
 
@@ -19,11 +19,7 @@ export function ReportFailure({ error, onRetry }: ReportFailureProps) {
     return <ErrorState title={title} message={getErrorMessage(error)} onRetry={onRetry} />;
   }
   return (
-    <EmptyState
-      illustration="error"
-      title={title}
-      message={t('report.export.tooLarge', { ...REPORT_LIMITS })}
-    >
+    <EmptyState illustration="error" title={title} message={t('report.export.tooLarge')}>
       <Button variant="outline" label={t('report.export.changePeriod')} onPress={() => navigation.goBack()} />
     </EmptyState>
   );

@@ -20,6 +20,7 @@ export const report: typeof english = {
     emptyHint: 'Das PDF nennt trotzdem die Gerüste und offenen Mängel.',
     preview: 'Vorschau anzeigen',
     previewTitle: 'Vorschau',
+    zoomHint: 'Mit zwei Fingern zoomen. Das PDF hat A4-Seiten.',
     share: 'PDF teilen',
     loadingRecords: 'Einträge werden gesammelt …',
     loadingPhotos: 'Fotos werden geladen …',
@@ -31,7 +32,7 @@ export const report: typeof english = {
     downloading: 'Diese Baustelle wird noch geladen. Bleiben Sie online, bis sie vollständig ist.',
     failed: 'Der Export ist fehlgeschlagen',
     tooLarge:
-      'Ein PDF fasst höchstens {{inspectionCount}} Prüfungen und Kontrollen sowie {{photoCount}} Fotos. Wählen Sie einen kürzeren Zeitraum.',
+      'Dieser Zeitraum hat zu viele Einträge oder Fotos für ein PDF. Exportieren Sie ihn in kürzeren Abschnitten.',
     changePeriod: 'Zeitraum ändern',
     printFailed:
       'Das Telefon konnte die Seiten nicht erzeugen. Schließen Sie andere Apps und versuchen Sie es erneut.',
@@ -141,5 +142,5 @@ export const report: typeof english = {
     unused: 'Nicht genutzt',
   },
   events: { title: 'Sperrende Ereignisse', prefix: 'E' },
-  defects: { title: 'Mängel', prefix: 'M' },
+  defects: { title: 'Mängel', prefix: 'M', deadline: 'Frist {{date}}' },
 };

@@ -14,8 +14,8 @@ export const tags: typeof english = {
   },
   scan: {
     title: 'QR-Code scannen',
-    hint: 'Richten Sie die Kamera auf den QR-Code der Kennzeichnung',
-    offlineHint: 'Funktioniert auch ohne Verbindung.',
+    hint: 'Kamera auf den QR-Code richten',
+    offlineHint: 'Der Code auf der Kennzeichnung öffnet das Gerüst, auch offline.',
     foreignTitle: 'Das ist kein Standfest-Code',
     foreignMessage:
       'Scannen Sie den QR-Code auf der Kennzeichnung, oder wählen Sie das Gerüst auf seiner Baustelle.',
@@ -44,7 +44,7 @@ export const tags: typeof english = {
     },
     qrCode: 'QR-Code des Gerüsts',
     scan: 'Mit Standfest scannen und den aktuellen Status sehen',
-    footnote: 'Stand: {{time}}. An jedem Zugang aushängen und ersetzen, wenn sich der Status ändert.',
+    footnote: 'Gedruckt am {{time}}. An jedem Zugang aushängen und ersetzen, wenn sich der Status ändert.',
   },
   noEntry: {
     title: 'Zutritt verboten',

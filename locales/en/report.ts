@@ -13,6 +13,7 @@ export const report = {
     emptyHint: 'The PDF still lists the scaffolds and open defects.',
     preview: 'Preview PDF',
     previewTitle: 'Preview',
+    zoomHint: 'Pinch to zoom. The PDF has A4 pages.',
     share: 'Share PDF',
     loadingRecords: 'Collecting the records…',
     loadingPhotos: 'Loading photos…',
@@ -22,8 +23,7 @@ export const report = {
     notSyncedToday: 'This phone has not synced today. Newer records and blocks may be missing.',
     downloading: 'This site is still being downloaded. Stay online until it is complete.',
     failed: 'The export failed',
-    tooLarge:
-      'One PDF holds at most {{inspectionCount}} inspections and {{photoCount}} photos. Choose a shorter period.',
+    tooLarge: 'This period has too many inspections or photos for one PDF. Export it in shorter periods.',
     changePeriod: 'Change period',
     printFailed: 'This phone could not lay out the pages. Close other apps and try again.',
     storageFull: 'This phone’s storage is full. Free some space and try again.',
@@ -132,5 +132,5 @@ export const report = {
     unused: 'Not in use',
   },
   events: { title: 'Blocking events', prefix: 'E' },
-  defects: { title: 'Defects', prefix: 'D' },
+  defects: { title: 'Defects', prefix: 'D', deadline: 'deadline {{date}}' },
 };

@@ -11,8 +11,8 @@ export const tags = {
   },
   scan: {
     title: 'Scan tag',
-    hint: 'Point the camera at the QR code on the tag',
-    offlineHint: 'Works without a connection.',
+    hint: 'Point the camera at the tag',
+    offlineHint: 'Its QR code opens the scaffold, also offline.',
     foreignTitle: 'This is not a Standfest tag',
     foreignMessage: 'Scan the QR code on the scaffold’s tag, or choose the scaffold from its site.',
     deniedTitle: 'Scanning needs the camera',
@@ -39,8 +39,8 @@ export const tags = {
       defects: 'If you find a defect, leave the scaffold, warn others and report it.',
     },
     qrCode: 'QR code of the scaffold',
-    scan: 'Scan with Standfest for the current status',
-    footnote: 'Status as of {{time}}. Post at every access, and replace when the status changes.',
+    scan: 'Scan with Standfest to see the current status',
+    footnote: 'Printed {{time}}. Post at every access, and replace when the status changes.',
   },
   noEntry: {
     title: 'Zutritt verboten',

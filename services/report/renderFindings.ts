@@ -59,7 +59,7 @@ export function renderDefect(context: ReportContext, defect: Stored<Defect>, sca
   );
   const status = joinDetails(
     t(`terms.defectStatus.${defect.status}`),
-    defect.due_on && t('defects.fixBy', { date: formatDate(defect.due_on) }),
+    defect.due_on && t('report.defects.deadline', { date: formatDate(defect.due_on) }),
   );
   const report = joinDetails(formatZonedDateTime(defect.created_at), defect.reporter_name);
 

@@ -1,5 +1,6 @@
 import { RESULT_APPEARANCE } from '@/constants/statusAppearance';
 import { translateStoredQuestion } from '@/domain/checklists';
+import { isVoidRelease } from '@/domain/scaffoldStatus';
 import type { Answer, Inspection, Stored } from '@/types/records';
 import { formatDate } from '@/utils/formatDate';
 import { formatConfiguration } from '@/utils/formatScaffold';
@@ -25,7 +26,7 @@ function renderAnswer(context: ReportContext, answer: Answer): Html {
 export function renderQualifiedInspection(context: ReportContext, inspection: Stored<Inspection>): Html {
   const { t } = context;
   const { result, reason, remarks, next_deadline, scaffold_label } = inspection;
-  const tone = inspection.sync_state === 'failed' ? 'grey' : RESULT_APPEARANCE[result].tone;
+  const tone = isVoidRelease(inspection) ? 'grey' : RESULT_APPEARANCE[result].tone;
   const scope = joinDetails(
     scaffold_label,
     reason && t(`terms.reason.${reason}`),

@@ -197,6 +197,14 @@ describe('photos', () => {
     expect(text).toContain('Refitted Defect photo Proof photo');
   });
 
+  test('refuses thumbnails that make the document too long for a web view', async () => {
+    const { inspector, siteId } = await createSiteWithRemotePhotos();
+    const data = new ArrayBuffer(REPORT_LIMITS.htmlLength / 2);
+    inspector.interceptor = async (_request, forward) => ({ ...(await forward()), data });
+
+    await expect(exportReport(inspector, siteId)).rejects.toThrow('htmlLength');
+  });
+
   test('refuses more than the limit', async () => {
     const { inspector, siteId, scaffoldId } = await createSharedSite();
     const { account } = inspector;

@@ -6,8 +6,11 @@ import { countInspections, loadSiteReport } from './reportData';
 import { renderReport } from './renderReport';
 import { listPrintedPhotos, loadThumbnails, type ThumbnailOptions } from './thumbnails';
 
-/** The whole document is one string in memory, once in the app and once in the web view. */
-export const REPORT_LIMITS = { inspectionCount: 5000, photoCount: 600 } as const;
+/**
+ * Android's WebView loads HTML as a base64 data URL of at most 20 MiB, which `htmlLength` stays under.
+ * The two counts refuse an oversized period before its records and photos are read.
+ */
+export const REPORT_LIMITS = { inspectionCount: 5000, photoCount: 600, htmlLength: 14_000_000 } as const;
 
 export class ReportTooLargeError extends Error {
   constructor(limit: keyof typeof REPORT_LIMITS, count: number) {
@@ -42,8 +45,10 @@ export async function buildReport(account: Account, request: ReportRequest): Pro
   assertWithinLimit('photoCount', photos.length);
 
   const thumbnails = await loadThumbnails(account, photos, request);
+  const html = renderReport({ t, language }, report, thumbnails);
+  assertWithinLimit('htmlLength', html.length);
   return {
-    html: renderReport({ t, language }, report, thumbnails),
+    html,
     fileName: buildFileName(t('terms.inspectionRecord'), report.site.name, range.from, range.to),
     missingPhotoCount: photos.length - thumbnails.size,
   };

@@ -21,6 +21,7 @@ const QR_BORDER = 4;
 /** Longer names are set in small type, and then cut short, so that a sheet stays one page. */
 const MAX_LARGE_LABEL_LENGTH = 28;
 const MAX_LARGE_TEXT_LENGTH = 60;
+const MAX_LARGE_CONTACT_LENGTH = 90;
 const MAX_NAME_LENGTH = 70;
 
 function renderQrCode(text: string, label: string): Html {
@@ -50,7 +51,7 @@ export function renderTagField(label: string, value: HtmlValue, columnSpan = 1):
 export function renderErector(t: TFunction, scaffold: ScaffoldFields, columnSpan = 1): Html {
   const phone = scaffold.erector_phone && t('tags.sheet.phone', { phone: scaffold.erector_phone });
   const value = html`<b>${renderNames([scaffold.erector])}</b
-    >${renderNames([scaffold.erector_address, phone])}`;
+    >${renderNames([scaffold.erector_address, phone], MAX_LARGE_CONTACT_LENGTH)}`;
   return renderTagField(t('terms.erector'), html`<div class="erector">${value}</div>`, columnSpan);
 }
 

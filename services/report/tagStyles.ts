@@ -50,10 +50,14 @@ export const TAG_STYLES = css`
     font-weight: 700;
   }
   .released .banner {
+    display: flex;
+    flex: 1 0 auto;
+    flex-direction: column;
+    justify-content: center;
     background: ${tones.green.solid};
   }
   .released h1 {
-    font-size: 33pt;
+    font-size: 31pt;
     line-height: 1.2;
   }
   .no-entry .banner {
@@ -111,6 +115,13 @@ export const TAG_STYLES = css`
     font-weight: 700;
     line-height: 1.15;
   }
+  .released:not(:has(.long)) td {
+    padding-top: 8pt;
+    font-size: 12pt;
+  }
+  .released:not(:has(.long)) .figure {
+    font-size: 30pt;
+  }
   .erector {
     min-height: 30pt;
   }
@@ -130,7 +141,7 @@ export const TAG_STYLES = css`
     align-items: center;
     padding: 10pt 6pt 4pt 14pt;
   }
-  .released .bottom {
+  .released table {
     flex: 1 0 auto;
   }
   .instructions {
