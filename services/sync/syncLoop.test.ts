@@ -79,6 +79,19 @@ test('repeats an entry once its back-off has passed', async () => {
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
 });
 
+test('ends the back-off when the clock is set back', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+  await checkScaffold(foreman.account, scaffoldId);
+  foreman.interceptor = dropRequest;
+  await synchronize(foreman.account);
+  foreman.interceptor = null;
+
+  foreman.services.clock.advance(-60 * 60 * 1000);
+  await synchronize(foreman.account);
+
+  expect(await listOutboxEntries(foreman.account)).toEqual([]);
+});
+
 test('ends the back-off on request', async () => {
   const { foreman, scaffoldId } = await createSharedSite();
   await checkScaffold(foreman.account, scaffoldId);

@@ -13,7 +13,7 @@ import { pushEntry } from './pushEntry';
 interface LoopState {
   currentRun: Promise<void> | null;
   isRerunRequested: boolean;
-  backoffByEntryId: Map<string, { failureCount: number; retryAtMs: number }>;
+  backoffByEntryId: Map<string, { failureCount: number; failedAtMs: number; delayMs: number }>;
   failedPassCount: number;
 }
 
@@ -31,8 +31,11 @@ function getLoopState(account: Account): LoopState {
 }
 
 function getRemainingBackoffMs(account: Account, entry: OutboxEntry): number {
-  const retryAtMs = getLoopState(account).backoffByEntryId.get(entry.id)?.retryAtMs ?? 0;
-  return Math.max(0, retryAtMs - account.services.clock.now().getTime());
+  const backoff = getLoopState(account).backoffByEntryId.get(entry.id);
+  if (!backoff) return 0;
+  const elapsedMs = account.services.clock.now().getTime() - backoff.failedAtMs;
+  // A clock that was set back would otherwise hold the entry for as long as it moved.
+  return elapsedMs < 0 ? 0 : Math.max(0, backoff.delayMs - elapsedMs);
 }
 
 async function findDueEntry(
@@ -51,8 +54,8 @@ async function findDueEntry(
 function postponeEntry(account: Account, entry: OutboxEntry): void {
   const { backoffByEntryId } = getLoopState(account);
   const failureCount = (backoffByEntryId.get(entry.id)?.failureCount ?? 0) + 1;
-  const retryAtMs = account.services.clock.now().getTime() + computeRetryDelayMs(failureCount);
-  backoffByEntryId.set(entry.id, { failureCount, retryAtMs });
+  const failedAtMs = account.services.clock.now().getTime();
+  backoffByEntryId.set(entry.id, { failureCount, failedAtMs, delayMs: computeRetryDelayMs(failureCount) });
 }
 
 /** Pushes due entries in creation order, and resolves to the errors of those that stay pending. */
