@@ -7,11 +7,13 @@ import {
   interceptPath,
   removeMember,
   replyWith,
+  setMemberRole,
 } from '@/dev/testing/testPhone';
 import { addMember } from '@/dev/testing/testServer';
 import { listOutboxEntries } from '@/services/outboxService';
 import { loadSnapshot } from '@/services/overviewService';
 import { editScaffold } from '@/services/scaffoldService';
+import { editSite } from '@/services/siteService';
 import type { SyncPage } from '@/types/records';
 
 import { pullChanges } from './pullChanges';
@@ -113,6 +115,23 @@ test('removes a site that was lost between its push and its first pull', async (
   await synchronizeNow(creator.account);
 
   expect((await loadSnapshot(creator.account)).sites).toEqual([]);
+});
+
+test('keeps nothing of a lost site that returns only for the time of a push', async () => {
+  const { inspector, foreman, siteId } = await createSharedSite();
+  await removeMember(inspector, siteId, foreman);
+  await editSite(foreman.account, siteId, { address: 'Schulstraße 12' });
+  await pullChanges(foreman.account);
+  await addMember(inspector.server, inspector.user, siteId, foreman.user);
+  await setMemberRole(inspector, siteId, foreman, 'site_manager');
+  foreman.interceptor = interceptPath('/sync', dropRequest);
+  await synchronizeNow(foreman.account);
+  await removeMember(inspector, siteId, foreman);
+  foreman.interceptor = null;
+
+  await synchronizeNow(foreman.account);
+
+  expect(await loadSnapshot(foreman.account)).toMatchObject({ sites: [], outbox: [] });
 });
 
 test('queues sent entries again when the epoch changes', async () => {

@@ -85,6 +85,11 @@ async function sendMutation(account: Account, mutation: Mutation): Promise<Outco
   }
 }
 
+async function isSiteLost(transaction: Transaction, { siteId }: Mutation): Promise<boolean> {
+  if (siteId === null) return false;
+  return (await transaction.select('SELECT 1 FROM site_downloads WHERE site_id = ?', [siteId])).length === 0;
+}
+
 async function storeOutcome(
   transaction: Transaction,
   account: Account,
@@ -94,7 +99,10 @@ async function storeOutcome(
   if ('errorCode' in outcome) {
     await markEntryFailed(transaction, entry.id, outcome.errorCode);
   } else {
-    await saveConfirmedRecords(transaction, getRecordTable(entry.mutation), outcome.records);
+    // A lost site is in no cursor, so no pull would remove these rows if the site stays lost.
+    if (!(await isSiteLost(transaction, entry.mutation))) {
+      await saveConfirmedRecords(transaction, getRecordTable(entry.mutation), outcome.records);
+    }
     await markEntryDone(transaction, entry.id, getCurrentInstant(account));
   }
   await rebuildLocalRecords(transaction, account.id, [entry.mutation]);
