@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import pictures from '@/dev/sampleData/pictures/pictures.json';
 import { ApiClient } from '@/dev/server/apiClient';
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
-import { getDailyQuestions, getQualifiedSections, type Question } from '@/domain/checklists';
+import { getDailyQuestions, getQualifiedSections } from '@/domain/checklists';
 import type { Clock } from '@/services/device/types';
 import type {
   Defect,
@@ -20,9 +17,20 @@ import type {
   Site,
 } from '@/types/records';
 
+import {
+  answerYes,
+  buildClosing,
+  buildDailyCheck,
+  buildEventReport,
+  buildNewDefect,
+  buildNewScaffold,
+  buildNewSite,
+  buildPhotoForm,
+  buildRelease,
+} from './requestBodies';
 import { readMailedCode, server } from './server';
 
-const DEFAULT_RELEASE_DAYS = 7;
+const YELLOW_DEFECT_DAYS = 3;
 
 /** Creates records on the server directly, as a signed-in user at the test's current time. */
 export class Account {
@@ -41,18 +49,10 @@ export class Account {
     return new ApiClient(server).withToken(this.session.token).atTime(this.clock.now());
   }
 
-  private get today(): string {
-    return toCalendarDate(this.clock.now());
-  }
-
-  private get now(): string {
-    return this.clock.now().toISOString();
-  }
-
   /** Every weekday is a working day by default, so that a scenario gives the same result on a Sunday. */
   createSite(fields?: Partial<NewSite>): Promise<Site> {
-    const defaults = { name: 'Schulstraße Neubau', working_weekdays: [1, 2, 3, 4, 5, 6, 7] };
-    return this.client.call('createSite', { body: { client_id: randomUUID(), ...defaults, ...fields } });
+    const body = buildNewSite({ working_weekdays: [1, 2, 3, 4, 5, 6, 7], ...fields });
+    return this.client.call('createSite', { body });
   }
 
   /** Invites `member` and, for an unverified address, enters the mailed code for them. */
@@ -67,93 +67,42 @@ export class Account {
   }
 
   createScaffold(site: Site, fields?: Partial<NewScaffold>): Promise<Scaffold> {
-    const defaults = { label: 'North façade', scaffold_class: 3, load_kn_m2: 2, erected_on: this.today };
-    const body = { client_id: randomUUID(), site_id: site.id, ...defaults, ...fields };
-    return this.client.call('createScaffold', { body });
+    return this.client.call('createScaffold', { body: buildNewScaffold(site.id, fields, this.clock.now()) });
   }
 
   /** Needs the site role `qualified_person`. */
   releaseScaffold(scaffold: Scaffold, fields?: Partial<NewInspection>): Promise<Inspection> {
-    const questions = getQualifiedSections(this.profile.language).flatMap((section) => section.questions);
-    return this.createInspection(scaffold, questions, {
-      kind: 'qualified',
-      result: 'released',
-      reason: 'initial',
-      next_deadline: addDays(this.today, DEFAULT_RELEASE_DAYS),
-      signature_name: this.profile.name,
-      ...fields,
-    });
+    const { language, name } = this.profile;
+    const answers = answerYes(getQualifiedSections(language).flatMap((section) => section.questions));
+    const body = buildRelease(scaffold, { answers, signature_name: name, ...fields }, this.clock.now());
+    return this.client.call('createInspection', { body });
   }
 
   createDailyCheck(scaffold: Scaffold, fields?: Partial<NewInspection>): Promise<Inspection> {
-    const questions = getDailyQuestions(null, this.profile.language);
-    return this.createInspection(scaffold, questions, { kind: 'daily', result: 'ok', ...fields });
+    const answers = answerYes(getDailyQuestions(null, this.profile.language));
+    const body = buildDailyCheck(scaffold, { answers, ...fields }, this.clock.now());
+    return this.client.call('createInspection', { body });
   }
 
   /** Uploads one photo with it, unless `fields.photos` says otherwise. The default colour is red. */
   async createDefect(scaffold: Scaffold, fields?: Partial<NewDefect>): Promise<Defect> {
-    const photo = { client_id: randomUUID(), kind: 'evidence', taken_at: this.now } as const;
-    const defect = await this.client.call('createDefect', {
-      body: {
-        client_id: randomUUID(),
-        scaffold_id: scaffold.id,
-        description: 'Guardrail missing on lift 3',
-        color: 'red',
-        due_on: fields?.color === 'yellow' ? addDays(this.today, 3) : null,
-        created_at: this.now,
-        photos: [photo],
-        ...fields,
-      },
-    });
-    if (!fields?.photos) await this.uploadPhoto(defect.id, photo.client_id);
+    const now = this.clock.now();
+    const due_on = fields?.color === 'yellow' ? addDays(toCalendarDate(now), YELLOW_DEFECT_DAYS) : null;
+    const body = buildNewDefect(scaffold.id, { due_on, ...fields }, now);
+    const defect = await this.client.call('createDefect', { body });
+    for (const photo of fields?.photos ? [] : defect.photos) {
+      await this.client.call('uploadPhoto', { body: buildPhotoForm(defect.id, photo.id) });
+    }
     return defect;
   }
 
   closeDefect(defect: Defect, remark = 'Guardrail refitted'): Promise<Defect> {
-    const body = { client_id: randomUUID(), closed_remark: remark, closed_at: this.now };
+    const body = buildClosing({ closed_remark: remark }, this.clock.now());
     return this.client.call('closeDefect', { path: { defect_id: defect.id }, body });
   }
 
   reportEvent(scaffold: Scaffold, kind: EventKind, note?: string): Promise<Schemas['EventReportReply']> {
-    return this.client.call('reportEvent', {
-      body: {
-        client_id: randomUUID(),
-        site_id: scaffold.site_id,
-        kind,
-        note,
-        occurred_on: this.today,
-        reported_at: this.now,
-        targets: [{ client_id: randomUUID(), scaffold_id: scaffold.id }],
-      },
-    });
-  }
-
-  private createInspection(
-    scaffold: Scaffold,
-    questions: Question[],
-    fields: Partial<NewInspection> & Pick<NewInspection, 'kind' | 'result'>,
-  ): Promise<Inspection> {
-    const { scaffold_class, load_kn_m2, width_class } = scaffold;
-    return this.client.call('createInspection', {
-      body: {
-        client_id: randomUUID(),
-        scaffold_id: scaffold.id,
-        performed_at: this.now,
-        performed_on: this.today,
-        scaffold_label: scaffold.label,
-        configuration: { scaffold_class, load_kn_m2, width_class },
-        answers: questions.map(({ key, text }) => ({ key, text, value: 'yes' })),
-        ...fields,
-      },
-    });
-  }
-
-  private async uploadPhoto(defectId: string, photoId: string): Promise<void> {
-    const form = new FormData();
-    form.append('client_id', photoId);
-    form.append('defect_id', defectId);
-    const bytes = Buffer.from(pictures.guardrailMissing, 'base64');
-    form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
-    await this.client.call('uploadPhoto', { body: form });
+    const body = buildEventReport(scaffold.site_id, [scaffold.id], { kind, note }, this.clock.now());
+    return this.client.call('reportEvent', { body });
   }
 }

@@ -56,7 +56,7 @@ export function buildNewScaffold(
   return { client_id: randomUUID(), site_id: siteId, ...defaults, ...fields };
 }
 
-function answerYes(questions: Question[]): Answer[] {
+export function answerYes(questions: Question[]): Answer[] {
   return questions.map(({ key, text }) => ({ key, text, value: 'yes' }));
 }
 
