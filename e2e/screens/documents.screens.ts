@@ -19,7 +19,14 @@ test('accessibility: PDF export and tags', async ({ api, openPhone, t }) => {
   await expect(page.getByText(t('terms.inspectionRecord'))).toBeVisible();
   await captureScreen(page, 'report-export');
 
+  let releaseDownloads = () => {};
+  const downloadGate = new Promise<void>((resolve) => (releaseDownloads = resolve));
+  await page.route('**/photos/**', (route) => downloadGate.then(() => route.continue()));
   await pressButton(page, t('report.export.preview'));
+  await expect(page.getByRole('progressbar', { name: t('report.export.loadingPhotos') })).toBeVisible();
+  await captureScreen(page, 'report-progress');
+
+  releaseDownloads();
   await expectPreview(page, t('report.documentKind'));
   await captureScreen(page, 'report-preview');
 
