@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
@@ -44,6 +44,7 @@ export function DailyCheckForm({ target, storedDraft, today, roundScaffoldIds }:
   );
   const { draft, draftKey, answers, writer } = checklist;
   const { allowLeave } = useChecklistGuard(checklist);
+  const [expiredDraftDate] = useState(storedDraft && storedDraft.startedOn !== today ? storedDraft.startedOn : null);
   const isUsable = status === 'released';
 
   function continueRound(): void {
@@ -101,10 +102,10 @@ export function DailyCheckForm({ target, storedDraft, today, roundScaffoldIds }:
           message={t('inspections.daily.unusable')}
         />
       )}
-      {storedDraft && storedDraft.startedOn !== today && (
+      {expiredDraftDate && (
         <Notice
           icon="time-outline"
-          message={t('inspections.daily.draftExpired', { date: formatDate(storedDraft.startedOn) })}
+          message={t('inspections.daily.draftExpired', { date: formatDate(expiredDraftDate) })}
         />
       )}
       <QuestionList checklist={checklist} questions={questions} />

@@ -1,0 +1,10 @@
+import type { Api } from './api';
+
+/** A qualified person and their site with the released scaffold "North façade". */
+export async function createReleasedScaffold(api: Api) {
+  const account = await api.createAccount();
+  const site = await account.createSite();
+  const scaffold = await account.createScaffold(site);
+  await account.releaseScaffold(scaffold);
+  return { account, site, scaffold };
+}
