@@ -1,0 +1,68 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildScaffoldLink } from '@/domain/appLinks';
+import { getQualifiedSections } from '@/domain/checklists';
+import { type RecordTable, selectRecords } from '@/services/database/recordTables';
+import { closeSession, restoreSession } from '@/services/sessionService';
+
+import { addScaffold, releaseScaffold } from './accountActions';
+import { fillFields, pressControl } from './formActions';
+import { createTestDevice, renderApp, type TestDevice } from './renderApp';
+
+export type ScaffoldDevice = TestDevice & { siteId: string; scaffoldId: string };
+
+/** A qualified person's phone with the released scaffold "North façade". */
+export async function createScaffoldDevice(): Promise<ScaffoldDevice> {
+  const phone = await createTestDevice();
+  const ids = await addScaffold(phone.account);
+  await releaseScaffold(phone.account, ids.scaffoldId);
+  return { ...phone, ...ids };
+}
+
+/** Starts the app on Scaffold detail and presses the button `buttonName`. */
+export async function openFromScaffold(phone: ScaffoldDevice, buttonName: string | RegExp): Promise<void> {
+  await renderApp(phone, buildScaffoldLink(phone.scaffoldId));
+  await screen.findByTestId('status-banner');
+  fireEvent.press((await screen.findAllByRole('button', { name: buttonName })).at(-1));
+}
+
+/** Ends the app without notice. Only what is on the phone's disk remains. */
+export async function killApp(phone: TestDevice): Promise<void> {
+  screen.unmount();
+  await closeSession(phone.services);
+  const account = await restoreSession(phone.services);
+  if (!account) throw new Error('the phone has no stored session');
+  phone.account = account;
+}
+
+export async function findAnswerButton(questionNumber: number, answer: string) {
+  const group = await screen.findByLabelText(new RegExp(`^${questionNumber}\\. `));
+  return within(group).getByRole('radio', { name: answer });
+}
+
+export async function answerQuestions(firstNumber: number, lastNumber: number, answer: string): Promise<void> {
+  for (let number = firstNumber; number <= lastNumber; number += 1) {
+    const button = await findAnswerButton(number, answer);
+    await act(async () => fireEvent.press(button));
+  }
+}
+
+export async function answerRestAndContinue(): Promise<void> {
+  for (const { title } of getQualifiedSections('en')) {
+    fireEvent.press(await screen.findByLabelText(`Yes to the rest: ${title}`));
+  }
+  fireEvent.press(await screen.findByLabelText('Continue to result'));
+}
+
+export async function describeDefect(description: string, rating: string): Promise<void> {
+  await fillFields({ 'What is wrong?': description });
+  await pressControl(rating, 'radio');
+}
+
+/** Oldest first. */
+export function listRecords<Table extends Extract<RecordTable, 'inspections' | 'defects' | 'events'>>(
+  { account }: TestDevice,
+  table: Table,
+) {
+  return account.database.read((transaction) => selectRecords(transaction, table, 'ORDER BY occurred_at'));
+}
