@@ -5,7 +5,9 @@ const questions = getDailyQuestions(null, 'en');
 
 test('does not count an answer whose question was reworded', () => {
   const answers = setAnswers({}, questions, 'yes');
-  const reworded = questions.map((question, index) => (index === 0 ? { ...question, text: 'Gate locked?' } : question));
+  const reworded = questions.map((question, index) =>
+    index === 0 ? { ...question, text: 'Gate locked?' } : question,
+  );
 
   expect(listAnswers(answers, reworded)).toHaveLength(questions.length - 1);
 });

@@ -80,6 +80,16 @@ export function applyFinding(
   };
 }
 
+/** Takes over what the Defect editor wrote into `stored`. */
+export function mergeFindings<Draft extends ChecklistDraft>(draft: Draft, stored: ChecklistDraft): Draft {
+  const findings = Object.entries(stored.answers).filter(([, answer]) => answer.value === 'no');
+  return {
+    ...draft,
+    answers: { ...Object.fromEntries(findings), ...draft.answers },
+    hasRaisedBlock: stored.hasRaisedBlock,
+  };
+}
+
 export function countAnswers(answers: Answer[]): Record<Answer['value'], number> {
   const counts = { yes: 0, no: 0, na: 0 };
   for (const answer of answers) counts[answer.value] += 1;

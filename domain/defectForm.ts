@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { CalendarDate, DefectColor, PhotoDeclaration } from '@/types/records';
 
+import { MAX_DEFECT_PHOTO_COUNT } from './limits';
 import type { Shape } from './markup';
 import { requiredTextSchema } from './textInput';
 
@@ -22,7 +23,7 @@ const defectFieldsSchema = z.object({
     .nullable()
     .refine((color) => color !== null, 'defects.errors.colorRequired'),
   dueOn: z.string().nullable(),
-  photos: photosSchema,
+  photos: photosSchema.max(MAX_DEFECT_PHOTO_COUNT, 'defects.errors.tooManyPhotos'),
 });
 
 export type DefectValues = z.input<typeof defectFieldsSchema>;

@@ -1,4 +1,11 @@
-import { buildShapePath, clampPoint, extendShape, hasVisibleSize, type MarkupTool, type Shape } from './markup';
+import {
+  buildShapePath,
+  clampPoint,
+  extendShape,
+  hasVisibleSize,
+  type MarkupTool,
+  type Shape,
+} from './markup';
 
 function drawShape(tool: MarkupTool): Shape {
   const start: Shape = { tool, color: 'red', points: [{ x: 0, y: 100 }] };

@@ -1,4 +1,9 @@
-import { addScaffold, getScaffoldOverview, refuseRelease, releaseScaffold } from '@/dev/testing/accountActions';
+import {
+  addScaffold,
+  getScaffoldOverview,
+  refuseRelease,
+  releaseScaffold,
+} from '@/dev/testing/accountActions';
 import { createTestPhone } from '@/dev/testing/testPhone';
 import { reportEvent } from '@/services/eventService';
 import type { EventKind } from '@/types/records';
@@ -14,8 +19,16 @@ import {
   suggestReason,
 } from './qualifiedInspection';
 
-const draft = createQualifiedDraft('inspection-id', '2027-08-31', { scaffold_class: 3, load_kn_m2: 2, width_class: null });
-const signedValues: ResultValues = { ...draft.resultValues, result: 'released', signatureName: 'Jana Krüger' };
+const draft = createQualifiedDraft('inspection-id', '2027-08-31', {
+  scaffold_class: 3,
+  load_kn_m2: 2,
+  width_class: null,
+});
+const signedValues: ResultValues = {
+  ...draft.resultValues,
+  result: 'released',
+  signatureName: 'Jana Krüger',
+};
 
 describe('result form', () => {
   test.each<[string, Partial<ResultValues>, string[]]>([

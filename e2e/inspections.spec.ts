@@ -15,7 +15,11 @@ async function countTaps(page: Page): Promise<() => number> {
   return () => tapCount;
 }
 
-test('acceptance 3: a release with the default deadline is valid for seven days', async ({ api, openPhone, t }) => {
+test('acceptance 3: a release with the default deadline is valid for seven days', async ({
+  api,
+  openPhone,
+  t,
+}) => {
   const account = await api.createAccount();
   const scaffold = await account.createScaffold(await account.createSite());
   const pages = new CheckPages(await openPhone({ account }), t);
@@ -32,7 +36,11 @@ test('acceptance 3: a release with the default deadline is valid for seven days'
     .toMatchObject([{ state: 'released', valid_until: '2027-03-08' }]);
 });
 
-test('acceptance 7: closing the red defect and inspecting again releases the scaffold', async ({ api, openPhone, t }) => {
+test('acceptance 7: closing the red defect and inspecting again releases the scaffold', async ({
+  api,
+  openPhone,
+  t,
+}) => {
   const { account, scaffold } = await createReleasedScaffold(api);
   const defect = await account.createDefect(scaffold);
   const pages = new CheckPages(await openPhone({ account }), t);
@@ -58,7 +66,11 @@ test('acceptance 7: closing the red defect and inspecting again releases the sca
     .toContainEqual(expect.objectContaining({ reason: 'after_repair', acknowledged_block_ids: [defect.id] }));
 });
 
-test('tap count: 13 taps from app start to a saved check, and 11 for each further scaffold', async ({ api, openPhone, t }) => {
+test('tap count: 13 taps from app start to a saved check, and 11 for each further scaffold', async ({
+  api,
+  openPhone,
+  t,
+}) => {
   const { account, site } = await createReleasedScaffold(api);
   await account.releaseScaffold(await account.createScaffold(site, { label: 'Stair tower' }));
   const pages = new CheckPages(await openPhone({ account }), t);
@@ -84,6 +96,21 @@ test('tap count: 13 taps from app start to a saved check, and 11 for each furthe
   await expect(pages.getText('2 of 2 checked today')).toBeVisible();
   expect(getTapCount()).toBe(13 + 11);
   await expect
-    .poll(async () => (await account.client.call('pullChanges', {})).inspections.filter(({ kind }) => kind === 'daily'))
+    .poll(async () =>
+      (await account.client.call('pullChanges', {})).inspections.filter(({ kind }) => kind === 'daily'),
+    )
     .toHaveLength(2);
+});
+
+test('an open daily check starts again at midnight', async ({ api, openPhone, setTime, t }) => {
+  const { account, scaffold } = await createReleasedScaffold(api);
+  const pages = new CheckPages(await openPhone({ account }), t);
+  await pages.openScaffold(scaffold);
+  await pages.startDailyCheck();
+  await pages.answerYes(1, 10);
+
+  await setTime('2027-03-02T00:01+01:00');
+
+  await expect(pages.getButton('10 questions left')).toBeVisible();
+  await expect(pages.getText('The check that you began on 01.03.2027 was never saved.')).toBeVisible();
 });

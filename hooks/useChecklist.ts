@@ -11,6 +11,7 @@ import {
   findNextOpenQuestion,
   getChecklistDraftKey,
   listAnswers,
+  mergeFindings,
   setAnswers,
 } from '@/domain/checklistDraft';
 import type { Question } from '@/domain/checklists';
@@ -100,12 +101,7 @@ export function useChecklist<Draft extends ChecklistDraft>(
   const loadEditorOutcome = useCallback(async () => {
     const stored = await readDraft<ChecklistDraft>(account, draftKey);
     if (stored?.inspectionId !== store.getState().inspectionId) return;
-    const { hasRaisedBlock } = stored;
-    store.setState((current) => ({
-      ...current,
-      hasRaisedBlock,
-      answers: { ...stored.answers, ...current.answers },
-    }));
+    store.setState((current) => mergeFindings(current, stored));
     const questionKey = editorQuestionKey.current;
     editorQuestionKey.current = undefined;
     if (questionKey && questionKey in stored.answers) showNextOpenQuestion(questionKey);

@@ -29,6 +29,8 @@ export function useResultForm(overview: ScaffoldOverview, checklist: Checklist<Q
   const blockIds = [...blocks.events, ...blocks.defects].map((block) => block.id);
   const form = useForm({
     defaultValues: checklist.draft.resultValues,
+    // The step decides, since a focused text field would scroll an error above it out of sight.
+    shouldFocusError: false,
     resolver: zodResolver(createResultSchema({ today, restriction, blockIds })),
   });
   useFormChanges(form.subscribe, (resultValues) => checklist.updateDraft({ resultValues }));

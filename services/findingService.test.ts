@@ -1,6 +1,11 @@
 import { addScaffold, checkScaffold } from '@/dev/testing/accountActions';
 import { createTestPhone } from '@/dev/testing/testPhone';
-import { type ChecklistDraft, createChecklistDraft, type Finding, getChecklistDraftKey } from '@/domain/checklistDraft';
+import {
+  type ChecklistDraft,
+  createChecklistDraft,
+  type Finding,
+  getChecklistDraftKey,
+} from '@/domain/checklistDraft';
 import { countOutboxItems } from '@/domain/mutations';
 
 import { readDraft, saveDraft } from './draftService';
@@ -18,7 +23,13 @@ async function startCheck() {
   const inspectionId = account.services.createUuid();
   const draftKey = getChecklistDraftKey('daily', scaffoldId);
   await saveDraft(account, draftKey, createChecklistDraft(inspectionId, '2027-01-11'));
-  const finding: Finding = { kind: 'daily', inspectionId, questionKey: 'tag_posted', questionText: 'Tag?', questionNumber: 1 };
+  const finding: Finding = {
+    kind: 'daily',
+    inspectionId,
+    questionKey: 'tag_posted',
+    questionText: 'Tag?',
+    questionNumber: 1,
+  };
   const readAnswers = async () => (await readDraft<ChecklistDraft>(account, draftKey))?.answers;
   return { account, target: { siteId, scaffoldId, finding }, readAnswers };
 }
@@ -29,7 +40,9 @@ test('stores the answer with the defect, without any help from the screen', asyn
   await saveNewDefect(account, target, MINOR_DEFECT);
 
   const defectId = (await loadSnapshot(account)).sites[0]?.scaffolds[0]?.openDefects[0]?.id;
-  expect(await readAnswers()).toEqual({ tag_posted: { key: 'tag_posted', text: 'Tag?', value: 'no', defect_id: defectId } });
+  expect(await readAnswers()).toEqual({
+    tag_posted: { key: 'tag_posted', text: 'Tag?', value: 'no', defect_id: defectId },
+  });
 });
 
 test('leaves the draft of another check alone', async () => {

@@ -41,7 +41,9 @@ test('shows before and after, and that a closed red defect still needs an inspec
 
 test('shows the upload state of each photo', async () => {
   const lostPhoto = await takePhoto(phone.account);
-  await reportDefect(phone.account, phone.scaffoldId, { photos: [await takePhoto(phone.account), lostPhoto] });
+  await reportDefect(phone.account, phone.scaffoldId, {
+    photos: [await takePhoto(phone.account), lostPhoto],
+  });
   await phone.services.files.remove(getOwnPhotoPath(phone.account, lostPhoto.client_id, 'full'));
 
   await openDefect();

@@ -24,9 +24,13 @@ async function drawOnPhoto(): Promise<void> {
   jest.spyOn(Image, 'getSize').mockImplementation(async (_uri, onSuccess) => onSuccess(1600, 1200));
   await pressControl('Camera');
   await pressControl('Mark up photo 1');
-  fireEvent(await screen.findByTestId('markup-area'), 'layout', { nativeEvent: { layout: { width: 400, height: 600 } } });
+  fireEvent(await screen.findByTestId('markup-area'), 'layout', {
+    nativeEvent: { layout: { width: 400, height: 600 } },
+  });
   const surface = screen.getByLabelText('Drawing area');
-  fireEvent(surface, 'responderGrant', { nativeEvent: { locationX: 10, locationY: 10, pageX: 10, pageY: 110 } });
+  fireEvent(surface, 'responderGrant', {
+    nativeEvent: { locationX: 10, locationY: 10, pageX: 10, pageY: 110 },
+  });
   fireEvent(surface, 'responderMove', { nativeEvent: { pageX: 200, pageY: 300 } });
   fireEvent(surface, 'responderRelease');
 }
@@ -48,7 +52,9 @@ test('saves a yellow defect from a suggested text once it has a due date', async
   await pressControl('Save defect');
 
   await screen.findByText('Defect saved');
-  expect(await listRecords(phone, 'defects')).toMatchObject([{ description: 'Deck damaged', due_on: '2027-01-14' }]);
+  expect(await listRecords(phone, 'defects')).toMatchObject([
+    { description: 'Deck damaged', due_on: '2027-01-14' },
+  ]);
 });
 
 test('explains a denied camera and offers the block without a photo', async () => {
@@ -119,5 +125,7 @@ test('saves the photo alone when its markup was undone', async () => {
   await pressControl('Save defect');
 
   await screen.findByText('Defect saved');
-  expect(await listRecords(phone, 'defects')).toMatchObject([{ photos: [{ kind: 'evidence', original_photo_id: null }] }]);
+  expect(await listRecords(phone, 'defects')).toMatchObject([
+    { photos: [{ kind: 'evidence', original_photo_id: null }] },
+  ]);
 });

@@ -152,5 +152,7 @@ test('starts the next scaffold of a round without answers, and lists the skipped
   await pressControl('Not in use today');
 
   expect(await screen.findByText('1 scaffold still needs its check')).toBeOnTheScreen();
-  expect(await listRecords(phone, 'events')).toMatchObject([{ kind: 'unused_today', scaffold_id: scaffoldId }]);
+  expect(await listRecords(phone, 'events')).toMatchObject([
+    { kind: 'unused_today', scaffold_id: scaffoldId },
+  ]);
 });

@@ -106,7 +106,10 @@ test('saves the configuration that the inspector saw', async () => {
   await pressControl('Sign as not released');
 
   await screen.findByText('Inspection saved. The scaffold must not be used.');
-  expect(await getLatestInspection()).toMatchObject({ configuration: { scaffold_class: 3 }, next_deadline: null });
+  expect(await getLatestInspection()).toMatchObject({
+    configuration: { scaffold_class: 3 },
+    next_deadline: null,
+  });
 });
 
 test('restores the answers and the result step’s input after the app was killed', async () => {

@@ -83,6 +83,8 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
         <OpenDefectPicker defects={openDefects} onSelect={(defectId) => void saveLink(defectId)} />
       )}
       <DefectFields form={form} finding={finding} />
+      {/* The error, the notice and the way out appear below the fold. */}
+<View onLayout={() => (offersBlock || picker.deniedSource) && scrollToPhotos()} style={styles.photos}>
       <PhotoField
         label={t('defects.photos.label')}
         photos={photos}
@@ -95,7 +97,7 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
         onMarkUp={(photo) => navigation.navigate('PhotoMarkup', { scaffoldId: scaffold.id, photo })}
       />
       {offersBlock && (
-        <View onLayout={scrollToPhotos} style={styles.block}>
+        <View style={styles.block}>
           <Button
             variant="outline"
             icon="hand-left"
@@ -107,10 +109,12 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
           </Text>
         </View>
       )}
+</View>
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  photos: { gap: spacing.md },
   block: { gap: spacing.sm },
 });

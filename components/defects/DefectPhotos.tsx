@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { PhotoImage } from '@/components/photos/PhotoImage';
 import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
 import { Pill } from '@/components/ui/Pill';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Appearance } from '@/constants/statusAppearance';
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { getUploadState, listPhotos, type UploadState } from '@/domain/defectPhotos';
 import { useSnapshot } from '@/hooks/useSnapshot';
+import { createThemedStyles } from '@/hooks/useTheme';
 import type { Defect, Photo } from '@/types/records';
 
 const UPLOAD_APPEARANCE: Record<UploadState, Appearance> = {
@@ -21,9 +23,10 @@ const UPLOAD_APPEARANCE: Record<UploadState, Appearance> = {
   deleted: { tone: 'grey', icon: 'trash-outline' },
 };
 
-type PhotoTileProps = { defect: Defect; photo: Photo; label: string };
+type PhotoTileProps = { defect: Defect; photo: Photo; label: string; isLarge: boolean };
 
-function PhotoTile({ defect, photo, label }: PhotoTileProps) {
+function PhotoTile({ defect, photo, label, isLarge }: PhotoTileProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const state = useSnapshot(({ outbox }) => getUploadState(photo, defect.photos, outbox));
@@ -33,7 +36,7 @@ function PhotoTile({ defect, photo, label }: PhotoTileProps) {
         aria-label={label}
         onPress={() => navigation.navigate('PhotoViewer', { defectId: defect.id, photoId: photo.id })}
       >
-        <PhotoThumbnail photo={photo} />
+        {isLarge ? <View style={styles.largePhoto}><PhotoImage photo={photo} /></View> : <PhotoThumbnail photo={photo} />}
       </Touchable>
       <Pill {...UPLOAD_APPEARANCE[state]} label={t(`terms.uploadState.${state}`)} />
     </View>
@@ -43,11 +46,13 @@ function PhotoTile({ defect, photo, label }: PhotoTileProps) {
 /** The defect's photos with their upload states. With a proof photo they stand as before and after. */
 export function DefectPhotos({ defect }: { defect: Defect }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const hasOnePhoto = listPhotos(defect.photos, 'evidence').length === 1 && listPhotos(defect.photos, 'proof').length === 0;
 
   function renderTiles(kind: 'evidence' | 'proof') {
     return listPhotos(defect.photos, kind).map((photo, index) => (
       <PhotoTile
-        key={photo.id}
+        key={photo.id} isLarge={hasOnePhoto}
         defect={defect}
         photo={photo}
         label={`${t(`terms.photoKind.${kind}`)} ${index + 1}`}
@@ -62,7 +67,7 @@ export function DefectPhotos({ defect }: { defect: Defect }) {
     return (
       <>
         <SectionHeader title={t('defects.photos.label')} count={evidenceTiles.length} />
-        <PhotoGrid columnCount={2}>{evidenceTiles}</PhotoGrid>
+        <PhotoGrid columnCount={hasOnePhoto ? 1 : 2}>{evidenceTiles}</PhotoGrid>
       </>
     );
   }
@@ -86,7 +91,8 @@ export function DefectPhotos({ defect }: { defect: Defect }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   tile: { gap: 6 },
+  largePhoto: { aspectRatio: 4 / 3, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.viewerBackground },
   column: { gap: spacing.md },
-});
+}));

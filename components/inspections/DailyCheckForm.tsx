@@ -44,7 +44,9 @@ export function DailyCheckForm({ target, storedDraft, today, roundScaffoldIds }:
   );
   const { draft, draftKey, answers, writer } = checklist;
   const { allowLeave } = useChecklistGuard(checklist);
-  const [expiredDraftDate] = useState(storedDraft && storedDraft.startedOn !== today ? storedDraft.startedOn : null);
+  const [expiredDraftDate] = useState(
+    storedDraft && storedDraft.startedOn !== today ? storedDraft.startedOn : null,
+  );
   const isUsable = status === 'released';
 
   function continueRound(): void {

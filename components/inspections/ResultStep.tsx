@@ -44,7 +44,8 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
 
   function showErrors(errors: FieldErrors<ResultValues>): void {
     playErrorHaptic();
-    if (errors.result || errors.tickedBlockIds) scrollRef.current?.scrollTo({ y: 0 });
+    if (errors.result || errors.tickedBlockIds || errors.deadline) scrollRef.current?.scrollTo({ y: 0 });
+    else form.setFocus(errors.remarks ? 'remarks' : 'signatureName');
   }
 
   function signInspection(): Promise<void> {
@@ -110,7 +111,10 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
             answers={answers}
             restriction={restriction}
             value={result}
-            onChange={field.onChange}
+            onChange={(value) => {
+ field.onChange(value);
+ if (!hasBlocks) scrollRef.current?.scrollToEnd();
+}}
             error={fieldState.error?.message}
           />
         )}

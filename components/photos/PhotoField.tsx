@@ -47,6 +47,7 @@ export function PhotoField({ label, photos, maxCount, picker, error, onRemove, o
   }
 
   return (
+<>
     <Field
       label={label}
       labelDetail={t('common.progress', { value: photos.length, total: maxCount })}
@@ -82,8 +83,9 @@ export function PhotoField({ label, photos, maxCount, picker, error, onRemove, o
             </Touchable>
           ))}
       </PhotoGrid>
-      {picker.deniedSource && <PermissionNotice permission={picker.deniedSource} />}
     </Field>
+ {picker.deniedSource && <PermissionNotice permission={picker.deniedSource} />}
+</>
   );
 }
 

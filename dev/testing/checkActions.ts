@@ -3,11 +3,11 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { buildScaffoldLink } from '@/domain/appLinks';
 import { getQualifiedSections } from '@/domain/checklists';
 import { type RecordTable, selectRecords } from '@/services/database/recordTables';
-import { closeSession, restoreSession } from '@/services/sessionService';
 
 import { addScaffold, releaseScaffold } from './accountActions';
 import { fillFields, pressControl } from './formActions';
 import { createTestDevice, renderApp, type TestDevice } from './renderApp';
+import { restartApp } from './testPhone';
 
 export type ScaffoldDevice = TestDevice & { siteId: string; scaffoldId: string };
 
@@ -29,10 +29,7 @@ export async function openFromScaffold(phone: ScaffoldDevice, buttonName: string
 /** Ends the app without notice. Only what is on the phone's disk remains. */
 export async function killApp(phone: TestDevice): Promise<void> {
   screen.unmount();
-  await closeSession(phone.services);
-  const account = await restoreSession(phone.services);
-  if (!account) throw new Error('the phone has no stored session');
-  phone.account = account;
+  await restartApp(phone);
 }
 
 export async function findAnswerButton(questionNumber: number, answer: string) {
@@ -40,7 +37,11 @@ export async function findAnswerButton(questionNumber: number, answer: string) {
   return within(group).getByRole('radio', { name: answer });
 }
 
-export async function answerQuestions(firstNumber: number, lastNumber: number, answer: string): Promise<void> {
+export async function answerQuestions(
+  firstNumber: number,
+  lastNumber: number,
+  answer: string,
+): Promise<void> {
   for (let number = firstNumber; number <= lastNumber; number += 1) {
     const button = await findAnswerButton(number, answer);
     await act(async () => fireEvent.press(button));

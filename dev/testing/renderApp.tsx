@@ -5,6 +5,7 @@ import { createDeviceStandIns, type DeviceStandIns } from '@/dev/standIns/device
 import type { DeviceSettings } from '@/dev/standIns/deviceState';
 import type { Account } from '@/services/account';
 import { startSession } from '@/services/sessionService';
+import { hideToast } from '@/stores/feedbackStore';
 import type { Role } from '@/types/records';
 
 import { createTestServer, registerUser, type TestServer, type TestUser } from './testServer';
@@ -33,6 +34,8 @@ export async function renderApp(
   initialUrl: string | null = null,
 ): Promise<void> {
   services.device.settings.initialUrl = initialUrl;
+  // The store outlives a test, and its last toast would satisfy the next test's wait.
+  hideToast();
   render(<App services={services} />);
   await screen.findAllByTestId('sync-badge', { includeHiddenElements: true });
 }

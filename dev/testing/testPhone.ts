@@ -72,7 +72,7 @@ export async function createTestPhone(
   return phone;
 }
 
-export async function restartApp(phone: TestPhone): Promise<void> {
+export async function restartApp(phone: Pick<TestPhone, 'services' | 'account'>): Promise<void> {
   await closeSession(phone.services);
   const account = await restoreSession(phone.services);
   if (!account) throw new Error('the phone has no stored session');

@@ -52,7 +52,8 @@ export class CheckPages {
 
   /** Both numbers count from 1 and are included. */
   async answerYes(firstNumber: number, lastNumber: number): Promise<void> {
-    for (let number = firstNumber; number <= lastNumber; number += 1) await this.getAnswer(number, 'yes').click();
+    for (let number = firstNumber; number <= lastNumber; number += 1)
+      await this.getAnswer(number, 'yes').click();
   }
 
   async describeDefect(description: string, color: DefectColor): Promise<void> {

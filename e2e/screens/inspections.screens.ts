@@ -35,7 +35,7 @@ test('accessibility: daily round', async ({ api, openPhone, t }) => {
   await captureScreen(page, 'daily-round-summary');
 
   await page.getByRole('button', { name: 'North façade' }).click();
-  await page.getByRole('button', { name: t('terms.result.defects') }).click();
+  await page.getByRole('button', { name: `${t('terms.inspectionKind.daily')}: ` }).click();
   await expect(pages.getText(t('inspections.detail.inspector'))).toBeVisible();
   await captureScreen(page, 'daily-check-detail');
 });
@@ -72,4 +72,17 @@ test('accessibility: qualified inspection', async ({ api, openPhone, t }) => {
   await page.getByRole('button', { name: t('terms.result.conditional') }).click();
   await expect(pages.getText(t('inspections.unsent'))).toBeVisible();
   await captureScreen(page, 'qualified-detail');
+});
+
+test('accessibility: a check whose site is archived meanwhile', async ({ api, openPhone, t }) => {
+  const { account, site, scaffold } = await createReleasedScaffold(api);
+  const pages = new CheckPages(await openPhone({ account }), t);
+  await pages.openScaffold(scaffold);
+  await pages.startDailyCheck();
+  await pages.answerYes(1, 1);
+
+  const body = { client_id: crypto.randomUUID(), archived: true };
+  await account.client.call('editSite', { path: { site_id: site.id }, body });
+  await expect(pages.getText(t('inspections.readOnly.message'))).toBeVisible();
+  await captureScreen(pages.page, 'daily-check-read-only');
 });

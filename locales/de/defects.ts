@@ -4,12 +4,12 @@ export const defects: typeof english = {
   fixBy: 'Beheben bis {{date}}',
   wasDue: 'Überfällig seit {{date}}',
   reportedBy: 'Gemeldet von {{name}}',
-  closedBy: 'Als behoben gemeldet von {{name}}',
+  closedBy: 'Behoben laut {{name}}',
   blockedWithoutPhoto: 'Ohne Foto gesperrt',
   closingFailed: 'Die Behebung wurde nicht angenommen',
   colorHint: {
     green: 'Das Gerüst bleibt in Gebrauch',
-    yellow: 'Bleibt in Gebrauch, mit Frist zur Behebung',
+    yellow: 'Bleibt in Gebrauch, mit Frist',
     red: 'Niemand darf das Gerüst betreten',
   },
   editor: {
@@ -35,6 +35,7 @@ export const defects: typeof english = {
   errors: {
     colorRequired: 'Wählen Sie, wie schwer der Mangel ist.',
     photoRequired: 'Für rote Mängel ist ein Foto nötig',
+    tooManyPhotos: 'Ein Mangel kann höchstens 6 Fotos haben. Entfernen Sie die übrigen.',
     dueDateRequired: 'Wählen Sie eine Frist, heute oder später.',
   },
   photos: {

@@ -93,7 +93,7 @@ export const inspections: typeof english = {
   },
   remarksPlaceholder: {
     released: 'Optional',
-    conditional: 'Zum Beispiel: kein Material auf Lage 4',
+    conditional: 'Etwa: kein Material auf Lage 4',
     not_released: 'Was muss zuerst erledigt werden?',
   },
   sign: {

@@ -91,7 +91,7 @@ export const terms: typeof english = {
     proof: 'Nachweisfoto',
   },
   uploadState: {
-    pending: 'Wartet auf Hochladen',
+    pending: 'Upload wartet',
     uploaded: 'Hochgeladen',
     failed: 'Hochladen fehlgeschlagen',
     deleted: 'Gelöscht',

@@ -33,6 +33,7 @@ export const defects = {
   errors: {
     colorRequired: 'Choose how serious it is.',
     photoRequired: 'Photo required for red defects',
+    tooManyPhotos: 'A defect takes at most 6 photos. Remove the others.',
     dueDateRequired: 'Choose a date for the fix, today or later.',
   },
   photos: {
