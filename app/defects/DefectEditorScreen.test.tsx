@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 async function drawOnPhoto(): Promise<void> {
-  jest.spyOn(Image, 'getSize').mockImplementation(async (_uri, onSuccess) => onSuccess(1600, 1200));
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(1600, 1200));
   await pressControl('Camera');
   await pressControl('Mark up photo 1');
   fireEvent(await screen.findByTestId('markup-area'), 'layout', {

@@ -84,32 +84,32 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
       )}
       <DefectFields form={form} finding={finding} />
       {/* The error, the notice and the way out appear below the fold. */}
-<View onLayout={() => (offersBlock || picker.deniedSource) && scrollToPhotos()} style={styles.photos}>
-      <PhotoField
-        label={t('defects.photos.label')}
-        photos={photos}
-        maxCount={MAX_DEFECT_PHOTO_COUNT}
-        picker={picker}
-        error={photoError}
-        onRemove={(photoId) =>
-          updatePhotos((current) => current.filter(({ source }) => source.client_id !== photoId))
-        }
-        onMarkUp={(photo) => navigation.navigate('PhotoMarkup', { scaffoldId: scaffold.id, photo })}
-      />
-      {offersBlock && (
-        <View style={styles.block}>
-          <Button
-            variant="outline"
-            icon="hand-left"
-            label={t('defects.editor.blockWithoutPhoto')}
-            onPress={saveBlock}
-          />
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('defects.editor.blockWithoutPhotoHint')}
-          </Text>
-        </View>
-      )}
-</View>
+      <View onLayout={() => (offersBlock || picker.deniedSource) && scrollToPhotos()} style={styles.photos}>
+        <PhotoField
+          label={t('defects.photos.label')}
+          photos={photos}
+          maxCount={MAX_DEFECT_PHOTO_COUNT}
+          picker={picker}
+          error={photoError}
+          onRemove={(photoId) =>
+            updatePhotos((current) => current.filter(({ source }) => source.client_id !== photoId))
+          }
+          onMarkUp={(photo) => navigation.navigate('PhotoMarkup', { scaffoldId: scaffold.id, photo })}
+        />
+        {offersBlock && (
+          <View style={styles.block}>
+            <Button
+              variant="outline"
+              icon="hand-left"
+              label={t('defects.editor.blockWithoutPhoto')}
+              onPress={saveBlock}
+            />
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('defects.editor.blockWithoutPhotoHint')}
+            </Text>
+          </View>
+        )}
+      </View>
     </FormScreen>
   );
 }

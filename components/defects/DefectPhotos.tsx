@@ -36,7 +36,13 @@ function PhotoTile({ defect, photo, label, isLarge }: PhotoTileProps) {
         aria-label={label}
         onPress={() => navigation.navigate('PhotoViewer', { defectId: defect.id, photoId: photo.id })}
       >
-        {isLarge ? <View style={styles.largePhoto}><PhotoImage photo={photo} /></View> : <PhotoThumbnail photo={photo} />}
+        {isLarge ? (
+          <View style={styles.largePhoto}>
+            <PhotoImage photo={photo} />
+          </View>
+        ) : (
+          <PhotoThumbnail photo={photo} />
+        )}
       </Touchable>
       <Pill {...UPLOAD_APPEARANCE[state]} label={t(`terms.uploadState.${state}`)} />
     </View>
@@ -47,12 +53,14 @@ function PhotoTile({ defect, photo, label, isLarge }: PhotoTileProps) {
 export function DefectPhotos({ defect }: { defect: Defect }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const hasOnePhoto = listPhotos(defect.photos, 'evidence').length === 1 && listPhotos(defect.photos, 'proof').length === 0;
+  const hasOnePhoto =
+    listPhotos(defect.photos, 'evidence').length === 1 && listPhotos(defect.photos, 'proof').length === 0;
 
   function renderTiles(kind: 'evidence' | 'proof') {
     return listPhotos(defect.photos, kind).map((photo, index) => (
       <PhotoTile
-        key={photo.id} isLarge={hasOnePhoto}
+        key={photo.id}
+        isLarge={hasOnePhoto}
         defect={defect}
         photo={photo}
         label={`${t(`terms.photoKind.${kind}`)} ${index + 1}`}
@@ -93,6 +101,11 @@ export function DefectPhotos({ defect }: { defect: Defect }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { gap: 6 },
-  largePhoto: { aspectRatio: 4 / 3, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.viewerBackground },
+  largePhoto: {
+    aspectRatio: 4 / 3,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.viewerBackground,
+  },
   column: { gap: spacing.md },
 }));

@@ -112,9 +112,9 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
             restriction={restriction}
             value={result}
             onChange={(value) => {
- field.onChange(value);
- if (!hasBlocks) scrollRef.current?.scrollToEnd();
-}}
+              field.onChange(value);
+              if (!hasBlocks) scrollRef.current?.scrollToEnd();
+            }}
             error={fieldState.error?.message}
           />
         )}

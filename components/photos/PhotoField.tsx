@@ -47,45 +47,45 @@ export function PhotoField({ label, photos, maxCount, picker, error, onRemove, o
   }
 
   return (
-<>
-    <Field
-      label={label}
-      labelDetail={t('common.progress', { value: photos.length, total: maxCount })}
-      error={error}
-    >
-      <PhotoGrid columnCount={3}>
-        {photos.map((photo, index) => (
-          <DraftPhotoTile
-            key={photo.source.client_id}
-            photo={photo}
-            number={index + 1}
-            onRemove={() => void confirmRemoval(photo)}
-            onMarkUp={onMarkUp && (() => onMarkUp(photo))}
-          />
-        ))}
-        {freeCount > 0 &&
-          SOURCES.map(({ source, icon }) => (
-            <Touchable
-              key={source}
-              aria-label={t(`defects.photos.${source}`)}
-              disabled={picker.isBusy}
-              onPress={() => void picker.pickPhotos(source, freeCount)}
-              style={[styles.addTile, error !== undefined && styles.invalid]}
-            >
-              {picker.isBusy ? (
-                <ActivityIndicator aria-hidden color={brandColors.orange} />
-              ) : (
-                <Icon name={icon} size={28} color="accent" />
-              )}
-              <Text variant="label" color="accent">
-                {t(`defects.photos.${source}`)}
-              </Text>
-            </Touchable>
+    <>
+      <Field
+        label={label}
+        labelDetail={t('common.progress', { value: photos.length, total: maxCount })}
+        error={error}
+      >
+        <PhotoGrid columnCount={3}>
+          {photos.map((photo, index) => (
+            <DraftPhotoTile
+              key={photo.source.client_id}
+              photo={photo}
+              number={index + 1}
+              onRemove={() => void confirmRemoval(photo)}
+              onMarkUp={onMarkUp && (() => onMarkUp(photo))}
+            />
           ))}
-      </PhotoGrid>
-    </Field>
- {picker.deniedSource && <PermissionNotice permission={picker.deniedSource} />}
-</>
+          {freeCount > 0 &&
+            SOURCES.map(({ source, icon }) => (
+              <Touchable
+                key={source}
+                aria-label={t(`defects.photos.${source}`)}
+                disabled={picker.isBusy}
+                onPress={() => void picker.pickPhotos(source, freeCount)}
+                style={[styles.addTile, error !== undefined && styles.invalid]}
+              >
+                {picker.isBusy ? (
+                  <ActivityIndicator aria-hidden color={brandColors.orange} />
+                ) : (
+                  <Icon name={icon} size={28} color="accent" />
+                )}
+                <Text variant="label" color="accent">
+                  {t(`defects.photos.${source}`)}
+                </Text>
+              </Touchable>
+            ))}
+        </PhotoGrid>
+      </Field>
+      {picker.deniedSource && <PermissionNotice permission={picker.deniedSource} />}
+    </>
   );
 }
 

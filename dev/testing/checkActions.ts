@@ -23,7 +23,9 @@ export async function createScaffoldDevice(): Promise<ScaffoldDevice> {
 export async function openFromScaffold(phone: ScaffoldDevice, buttonName: string | RegExp): Promise<void> {
   await renderApp(phone, buildScaffoldLink(phone.scaffoldId));
   await screen.findByTestId('status-banner');
-  fireEvent.press((await screen.findAllByRole('button', { name: buttonName })).at(-1));
+  const [firstButton] = await screen.findAllByRole('button', { name: buttonName });
+  if (!firstButton) throw new Error(`Scaffold detail has no button named ${buttonName}`);
+  await act(async () => fireEvent.press(firstButton));
 }
 
 /** Ends the app without notice. Only what is on the phone's disk remains. */
