@@ -155,6 +155,11 @@ export function buildSiteOverview(records: SiteRecords, today: CalendarDate): Si
   };
 }
 
+/** A dismantled scaffold, and one on an archived site, takes no new records. */
+export function isReadOnlyStatus(status: DisplayStatus): status is 'archived' | 'dismantled' {
+  return status === 'archived' || status === 'dismantled';
+}
+
 export function hasOpenRedDefect(overview: ScaffoldOverview): boolean {
   return overview.openDefects.some(isOpenRedDefect);
 }

@@ -22,7 +22,7 @@ const test = baseTest.extend<{
   },
 });
 
-/** Reads the image's size, and the colour at its centre as [red, green, blue]. */
+/** Reads the image's size, and whether the pixel at its centre is red. */
 function inspectImage(image: Locator) {
   return image.evaluate(async (element: HTMLImageElement) => {
     await element.decode();

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { DEFECT_APPEARANCE } from '@/constants/statusAppearance';
 import { spacing } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
+import { isReadOnlyStatus } from '@/domain/overview';
 import { getSitePermissions } from '@/domain/permissions';
 import { useScaffold } from '@/hooks/useSnapshot';
 import type { Defect, Stored } from '@/types/records';
@@ -33,7 +34,7 @@ export function DefectRecord({ defect }: { defect: Stored<Defect> }) {
   const navigation = useNavigation();
   // Null for an unsent defect whose site this user has lost.
   const target = useScaffold(defect.scaffold_id);
-  const isWritable = target !== null && !['archived', 'dismantled'].includes(target.overview.status);
+  const isWritable = target !== null && !isReadOnlyStatus(target.overview.status);
   const isOpen = defect.status === 'open';
   const needsInspection =
     isWritable && !isOpen && target.overview.blockingDefects.some(({ id }) => id === defect.id);

@@ -2,6 +2,7 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
+import { isReadOnlyStatus } from '@/domain/overview';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useScaffold } from '@/hooks/useSnapshot';
 import type { Account } from '@/services/account';
@@ -26,7 +27,7 @@ function DraftLoader<Draft>({ title, scaffoldId, draftKey, children }: ScaffoldF
 
   if (!target) return <UnavailableScreen />;
   const { status } = target.overview;
-  if (status === 'archived' || status === 'dismantled') {
+  if (isReadOnlyStatus(status)) {
     return (
       <MessageScreen
         screenTitle={title}

@@ -35,7 +35,7 @@ export function MarkupCanvas({ uri, photoSize, shapes, captureRef, ...surfacePro
             <View ref={captureRef} collapsable={false} style={captureSize}>
               <Image
                 source={uri}
-                alt=""
+                accessibilityLabel=""
                 cachePolicy="memory"
                 allowDownscaling={false}
                 style={StyleSheet.absoluteFill}

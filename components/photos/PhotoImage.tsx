@@ -8,30 +8,37 @@ import { brandColors, spacing } from '@/constants/theme';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import type { Photo } from '@/types/records';
 
+const IMAGE_PROPS = {
+  cachePolicy: 'memory',
+  contentFit: 'contain',
+  allowDownscaling: false,
+  style: StyleSheet.absoluteFill,
+} as const;
+
 /** Fills a dark parent with the photo: its thumbnail at once, and the full size when that has loaded. */
 export function PhotoImage({ photo }: { photo: Photo }) {
   const { t } = useTranslation();
   const thumbnail = usePhotoUri(photo, 'thumbnail');
   const full = usePhotoUri(photo, 'full');
-  const shown = full.phase === 'loaded' ? full : thumbnail;
   return (
     <View style={styles.container}>
-      {shown.phase === 'loaded' && (
+      {/* Stays beneath the full size, so that nothing flashes while that is decoded. */}
+      {thumbnail.phase === 'loaded' && (
+        <Image {...IMAGE_PROPS} source={thumbnail.uri} accessibilityLabel="" />
+      )}
+      {full.phase === 'loaded' && (
         <Image
-          testID={full.phase === 'loaded' ? 'full-photo' : undefined}
-          source={shown.uri}
+          {...IMAGE_PROPS}
+          testID="full-photo"
+          source={full.uri}
           accessible
           accessibilityLabel={t(`terms.photoKind.${photo.kind}`)}
-          cachePolicy="memory"
-          contentFit="contain"
-          allowDownscaling={false}
-          style={StyleSheet.absoluteFill}
         />
       )}
       {full.phase === 'loading' && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={brandColors.orange} />
       )}
-      {full.phase === 'unavailable' && shown.phase !== 'loaded' && (
+      {full.phase === 'unavailable' && thumbnail.phase !== 'loaded' && (
         <>
           <Icon name="image-outline" size={48} color="white" />
           <Text variant="bodyBold" color="white">

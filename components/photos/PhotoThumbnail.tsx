@@ -24,7 +24,7 @@ export function PhotoThumbnail({ photo, size }: PhotoThumbnailProps) {
       {source.phase === 'loaded' && (
         <Image
           source={source.uri}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           contentFit="cover"
           style={StyleSheet.absoluteFill}

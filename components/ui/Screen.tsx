@@ -38,6 +38,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          // Lets a hardware keyboard scroll a page that holds no control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[pageStyle, styles.content, contentStyle]}
           refreshControl={
