@@ -62,20 +62,13 @@ func (s *Store) RunSiteTransaction(ctx context.Context, siteID, userID uuid.UUID
 
 func (s *Store) runMemberTransaction(ctx context.Context, locator siteLocator, userID uuid.UUID, write func(*SiteTransaction) error) error {
 	return s.runTransaction(ctx, func(tx *Transaction) error {
-		site, err := tx.lockSite(locator)
+		site, err := tx.lockSiteAs(locator, userID)
 		if err != nil {
 			return err
 		}
-		// This is a statement of its own, so that it sees a removal that committed while the lock was awaited.
-		err = tx.db.Raw("SELECT role FROM site_members WHERE site_id = ? AND user_id = ?", site.SiteID, userID).
-			Row().Scan(&site.Membership.Role)
-		if errors.Is(err, sql.ErrNoRows) {
+		if site.Membership.Role == "" {
 			return newNotFoundError(locator.resource, locator.id)
 		}
-		if err != nil {
-			return fmt.Errorf("load membership of user %s on site %s: %w", userID, site.SiteID, err)
-		}
-		site.Membership.IsOwner = site.OwnerID == userID
 		return write(site)
 	})
 }
@@ -95,15 +88,22 @@ func (s *Store) runTransaction(ctx context.Context, write func(*Transaction) err
 
 // lockSite checks no membership. A transaction that locks several sites must do so in id order.
 func (tx *Transaction) lockSite(locator siteLocator) (*SiteTransaction, error) {
+	return tx.lockSiteAs(locator, uuid.Nil)
+}
+
+// lockSiteAs also loads the membership of userID, which is zero for a non-member.
+func (tx *Transaction) lockSiteAs(locator siteLocator, userID uuid.UUID) (*SiteTransaction, error) {
 	site := &SiteTransaction{Transaction: tx}
 	err := tx.db.Raw("UPDATE sites SET sync_version = sync_version + 1 WHERE id = "+locator.expression+
-		" RETURNING id, owner_id, sync_version", locator.id).Row().Scan(&site.SiteID, &site.OwnerID, &site.Version)
+		" RETURNING id, owner_id, sync_version, coalesce(find_member_role(id, ?)::text, '')", locator.id, userID).
+		Row().Scan(&site.SiteID, &site.OwnerID, &site.Version, &site.Membership.Role)
 	if errors.Is(err, sql.ErrNoRows) {
 		return nil, newNotFoundError(locator.resource, locator.id)
 	}
 	if err != nil {
 		return nil, fmt.Errorf("lock the site of %s %s: %w", locator.resource, locator.id, err)
 	}
+	site.Membership.IsOwner = site.OwnerID == userID
 	tx.lockedSiteIDs = append(tx.lockedSiteIDs, site.SiteID)
 	return site, nil
 }
