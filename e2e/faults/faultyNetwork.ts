@@ -100,8 +100,10 @@ export class FaultyNetwork {
       validateStatus: null,
     });
     world.trace.push(`  ${this.describeRequest(config)} -> ${response.status}`);
-    if (response.status >= 500)
-      world.violations.push(`${this.describeRequest(config)} answered ${response.status}`);
+    // The next pull hides a repeat that was refused as a conflict, so it is caught here.
+    if (response.status >= 500 || String(response.data).includes('client_id_conflict')) {
+      world.violations.push(`${this.describeRequest(config)} answered ${response.status} ${response.data}`);
+    }
     if (response.status < 300) return { ...response, config };
     throw new AxiosError(
       `status code ${response.status}`,
