@@ -36,7 +36,11 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
       return;
     }
-    form.setError(fieldByErrorCode[code] ?? 'root', { message: getErrorMessage(error) });
+    form.setError(
+      fieldByErrorCode[code] ?? 'root',
+      { message: getErrorMessage(error) },
+      { shouldFocus: true },
+    );
   }
 
   const { isPending, handlePress } = useAsyncPress(() => form.handleSubmit(save)().catch(showError));

@@ -71,7 +71,11 @@ export function hideToast(): void {
 }
 
 export function showSheet(id: string, element: ReactNode): void {
-  useFeedbackStore.setState({ sheet: { id, element } });
+  // An earlier toast would cover the rows of a sheet that opens.
+  useFeedbackStore.setState(({ sheet, toast }) => ({
+    sheet: { id, element },
+    toast: sheet?.id === id ? toast : null,
+  }));
 }
 
 export function hideSheet(id: string): void {

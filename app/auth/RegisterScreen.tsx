@@ -22,7 +22,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
   const services = useServices();
   const form = useForm({
     resolver: zodResolver(registerFormSchema),
-    defaultValues: { name: '', company: '', role: undefined, email: '', password: '' },
+    defaultValues: { email: '', password: '', name: '', company: '', role: undefined },
   });
   const { submit, isSubmitting, formError } = useFormSubmit(
     form,
@@ -45,9 +45,6 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         />
       }
     >
-      <FormProvider {...form}>
-        <ProfileFields />
-      </FormProvider>
       <EmailField
         control={form.control}
         name="email"
@@ -60,8 +57,13 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
-        onSubmitEditing={submit}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('name')}
       />
+      <FormProvider {...form}>
+        <ProfileFields />
+      </FormProvider>
       {formError && <Notice tone="red" message={formError} />}
       <Button label={t('auth.register.submit')} isBusy={isSubmitting} onPress={submit} />
     </AuthLayout>

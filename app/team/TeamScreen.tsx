@@ -12,6 +12,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/contexts/AccountContext';
 import { getSitePermissions } from '@/domain/permissions';
 import { compareNames } from '@/domain/textInput';
@@ -55,9 +56,13 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
           <MemberRow key={member.user_id} site={site} member={member} />
         ))}
       </ListGroup>
+      {!canInvite && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('team.readOnly')}
+        </Text>
+      )}
       {canInvite && !isOffline && <PendingInvitations siteId={site.id} />}
       <Notice icon="ribbon-outline" message={t('auth.qualificationNote')} />
-      {!canInvite && <Notice message={t('team.readOnly')} />}
       {canLeave && (
         <ListGroup>
           <LeaveSiteRow site={site} />

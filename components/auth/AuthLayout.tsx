@@ -33,19 +33,18 @@ export function AuthLayout({ title, subtitle, icon, onBack, notices, footnote, c
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
+  // The content scrolls below the status bar, while the circles reach behind it.
+  const statusBarSpacer = <View style={{ height: insets.top }} />;
   const background = (
-    <View style={styles.background}>
+    <View style={[styles.background, { top: -insets.top }]}>
       <View style={[styles.circle, styles.topCircle]} />
       <View style={[styles.circle, styles.bottomCircle]} />
     </View>
   );
   return (
-    <FormScreen
-      background={background}
-      contentStyle={[styles.content, { paddingTop: insets.top + spacing.xl }]}
-    >
+    <FormScreen background={background} header={statusBarSpacer} contentStyle={styles.content}>
       {onBack && (
-        <View style={[styles.backButton, { top: insets.top + spacing.sm }]}>
+        <View style={styles.backButton}>
           <IconButton variant="surface" icon="chevron-back" label={t('common.back')} onPress={onBack} />
         </View>
       )}
@@ -71,8 +70,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   topCircle: { top: -90, left: -100, width: 280, height: 280 },
   bottomCircle: { right: -80, bottom: -80, width: 220, height: 220 },
   content: { justifyContent: 'center' },
-  backButton: { position: 'absolute', left: spacing.lg, zIndex: 1 },
-  titles: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  backButton: { position: 'absolute', top: spacing.sm, left: spacing.lg, zIndex: 1 },
+  titles: { alignItems: 'center', gap: spacing.sm, marginVertical: spacing.sm },
   title: { alignSelf: 'stretch', marginTop: spacing.xs },
   subtitle: { alignSelf: 'stretch' },
   card: {

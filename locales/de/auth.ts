@@ -72,7 +72,7 @@ export const auth: typeof english = {
   password: {
     title: 'Passwort wählen',
     missingSubtitle:
-      'Sie sind angemeldet. Ein Passwort aus der Zeit vor der Bestätigung Ihrer Adresse gilt nicht mehr. Legen Sie eines fest, um sich ohne Link anzumelden.',
+      'Sie sind angemeldet. Mit einem Passwort brauchen Sie künftig keinen Link. Falls Sie schon eines hatten, gilt es nicht mehr.',
     resetSubtitle: 'Sie sind angemeldet. Ein neues Passwort meldet Sie auf Ihren anderen Telefonen ab.',
     submit: 'Passwort speichern',
     skip: 'Jetzt nicht',

@@ -66,7 +66,7 @@ export const auth = {
   password: {
     title: 'Choose a password',
     missingSubtitle:
-      'You are signed in. Any password from before your address was confirmed no longer works. Set one to sign in without a link.',
+      'You are signed in. With a password you need no link next time. If you had one before, it no longer works.',
     resetSubtitle: 'You are signed in. A new password signs you out on your other phones.',
     submit: 'Save password',
     skip: 'Not now',
