@@ -68,7 +68,7 @@ export async function startMailServer(port: number, directory: string): Promise<
       SMTP_USERNAME: CREDENTIALS.username,
       SMTP_PASSWORD: CREDENTIALS.password,
       SMTP_FROM: 'Standfest <standfest@weber-bau.example>',
-      SSL_CERT_FILE: certificatePath,
+      SMTP_CA_FILE: certificatePath,
     },
     async takeMail(email) {
       const findMail = () => [...mails].find(({ recipients }) => recipients.includes(email));

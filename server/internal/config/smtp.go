@@ -1,6 +1,8 @@
 package config
 
 import (
+	"crypto/x509"
+	"errors"
 	"fmt"
 	netmail "net/mail"
 
@@ -15,6 +17,8 @@ type SMTP struct {
 	Username    string `env:"SMTP_USERNAME"`
 	Password    string `env:"SMTP_PASSWORD"`
 	From        string `env:"SMTP_FROM,notEmpty"`
+	// CAPEM is the content of the file that the variable names.
+	CAPEM string `env:"SMTP_CA_FILE,file"`
 }
 
 // NewSender checks the settings without connecting.
@@ -23,7 +27,15 @@ func (s SMTP) NewSender() (mail.Sender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("SMTP_FROM is invalid: %w", err)
 	}
+	var roots *x509.CertPool
+	if s.CAPEM != "" {
+		roots = x509.NewCertPool()
+		if !roots.AppendCertsFromPEM([]byte(s.CAPEM)) {
+			return nil, errors.New("SMTP_CA_FILE holds no PEM certificate")
+		}
+	}
 	return mail.SMTPSender{
 		Host: s.Host, Port: s.Port, ImplicitTLS: s.ImplicitTLS, Username: s.Username, Password: s.Password, From: *from,
+		RootCAs: roots,
 	}, nil
 }
