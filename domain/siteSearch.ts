@@ -1,4 +1,5 @@
 import type { ScaffoldOverview, SiteOverview } from './overview';
+import { sortScaffolds } from './siteSummary';
 
 export interface ScaffoldMatch {
   overview: ScaffoldOverview;
@@ -62,7 +63,7 @@ export function searchScaffolds(sites: SiteOverview[], query: string): ScaffoldM
   return sites.flatMap((siteOverview) => {
     const siteText = getSiteSpellings(siteOverview);
     const requiredTerms = terms.filter((term) => !containsTerm(siteText, term));
-    return siteOverview.scaffolds
+    return sortScaffolds(siteOverview.scaffolds)
       .filter((overview) => {
         const text = getScaffoldSpellings(overview);
         const isMatch = (term: Spellings) => containsTerm(text, term);

@@ -35,11 +35,12 @@ export function sortSites(sites: SiteOverview[]): SiteOverview[] {
   );
 }
 
-/** Worst light first, then by label. */
+/** Worst light first, a block before a missing release, then by label. */
 export function sortScaffolds(scaffolds: ScaffoldOverview[]): ScaffoldOverview[] {
   return [...scaffolds].sort(
     (left, right) =>
       compareLights(left.trafficLight, right.trafficLight) ||
+      Number(right.status === 'blocked') - Number(left.status === 'blocked') ||
       compareNames(left.scaffold.label, right.scaffold.label),
   );
 }

@@ -10,6 +10,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Puts each non-empty part on a line of its own. */
+export function joinLines(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join('\n');
+}
+
 /** Returns the first letters of the first and the last word: "JK" for "Jana Krüger". */
 export function formatInitials(name: string): string {
   const [first = '', ...rest] = name

@@ -17,9 +17,14 @@ import { useToday } from '@/hooks/useSnapshot';
 import type { HistoryEntry } from '@/services/historyService';
 import type { Inspection } from '@/types/records';
 import { formatRelativeDateTime } from '@/utils/formatDate';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, joinLines } from '@/utils/formatText';
 
-type Description = Appearance & { title: string; author: string | null; note: string | null };
+type Description = Appearance & {
+  title: string;
+  author: string | null;
+  company?: string;
+  note: string | null;
+};
 
 function formatInspectionTitle(t: TFunction, { kind, result, answers }: Inspection): string {
   if (kind === 'qualified') return t('scaffolds.history.qualified', { result: t(`terms.result.${result}`) });
@@ -34,7 +39,8 @@ function describeEntry(t: TFunction, { kind, record }: HistoryEntry): Descriptio
       return {
         ...RESULT_APPEARANCE[record.result],
         title: formatInspectionTitle(t, record),
-        author: joinDetails(record.inspector_name, record.kind === 'daily' && record.inspector_company),
+        author: record.inspector_name,
+        company: record.kind === 'daily' ? record.inspector_company : undefined,
         note: null,
       };
     case 'defect':
@@ -67,7 +73,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
   const navigation = useNavigation();
   const today = useToday();
   const { kind, record, occurredAt, syncState } = entry;
-  const { author, note, ...rowProps } = describeEntry(t, entry);
+  const { author, company, note, ...rowProps } = describeEntry(t, entry);
   // An event has no screen of its own, so its row holds the whole note.
   const hasDetailScreen = kind !== 'event';
 
@@ -79,7 +85,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
   return (
     <ListRow
       {...rowProps}
-      subtitle={joinDetails(formatRelativeDateTime(t, occurredAt, today), author)}
+      subtitle={joinLines(joinDetails(formatRelativeDateTime(t, occurredAt, today), author), company)}
       onPress={hasDetailScreen ? openDetail : undefined}
     >
       {(note !== null || syncState !== 'synced') && (

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { ScaffoldFields } from '@/domain/overview';
 import { formatDate } from '@/utils/formatDate';
 import { formatConfiguration, formatScaffoldPlacement } from '@/utils/formatScaffold';
+import { joinLines } from '@/utils/formatText';
 
 import { CallErectorButton } from './CallErectorButton';
 
@@ -19,9 +20,7 @@ export function ScaffoldDataRow({ scaffold }: { scaffold: ScaffoldFields }) {
   const title = t('scaffolds.data.title');
   const configuration = formatConfiguration(t, scaffold);
   const placement = formatScaffoldPlacement(t, scaffold);
-  const erector = [scaffold.erector, scaffold.erector_address, scaffold.erector_phone]
-    .filter(Boolean)
-    .join('\n');
+  const erector = joinLines(scaffold.erector, scaffold.erector_address, scaffold.erector_phone);
   const facts = [
     { label: t('scaffolds.editor.label'), value: scaffold.label },
     { label: t('scaffolds.data.placement'), value: placement },

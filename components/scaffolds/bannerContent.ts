@@ -9,7 +9,7 @@ import type { IconName } from '@/types/icon';
 import type { CalendarDate } from '@/types/records';
 import { formatDate, formatRelativeDate, formatRelativeDateTime } from '@/utils/formatDate';
 import { formatConfiguration } from '@/utils/formatScaffold';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, joinLines } from '@/utils/formatText';
 
 export type BannerHeadline = { tone: Tone; icon: IconName; title: string; detail: string };
 export type BannerNote = { icon: IconName; text: string };
@@ -17,15 +17,14 @@ export type BannerNote = { icon: IconName; text: string };
 function formatStopReason(t: TFunction, reason: StopReason, today: CalendarDate): string {
   switch (reason.kind) {
     case 'open_defect':
-      return joinDetails(
+      return joinLines(
         t('scaffolds.reason.open_defect', { count: reason.count }),
         formatRelativeDateTime(t, reason.defect.created_at, today),
       );
     case 'event':
-      return joinDetails(
+      return joinLines(
         t('scaffolds.reason.event', { event: t(`terms.eventKind.${reason.event.kind}`) }),
-        formatRelativeDate(t, reason.event.occurred_on, today),
-        reason.event.reporter_name,
+        joinDetails(formatRelativeDate(t, reason.event.occurred_on, today), reason.event.reporter_name),
       );
     case 'refused': {
       const { inspector_name: name, performed_on } = reason.inspection;

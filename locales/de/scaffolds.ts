@@ -91,7 +91,7 @@ export const scaffolds: typeof english = {
     classDetail: 'DIN EN 12811-1, in kN/m²',
     classRequired: 'Wählen Sie die Lastklasse.',
     load: 'Zulässige Last',
-    loadHint: 'Diese Klasse erlaubt bis zu {{load}} kN/m² ({{kilograms}} kg/m²). Sie können den Wert senken.',
+    loadHint: 'In dieser Klasse höchstens {{load}} kN/m² ({{kilograms}} kg/m²).',
     loadInvalid: 'Geben Sie eine Zahl über 0 mit höchstens zwei Nachkommastellen ein, etwa 1,5.',
     loadTooHigh:
       'Das ist mehr, als die Lastklasse erlaubt. Senken Sie den Wert oder wählen Sie eine höhere Klasse.',
@@ -112,7 +112,7 @@ export const scaffolds: typeof english = {
     endsReleaseMessage:
       'Die Freigabe gilt für die geprüfte Last und Breite. Nach dieser Änderung darf das Gerüst erst wieder betreten werden, wenn eine befähigte Person es freigibt.',
     endReleaseQuestion: 'Freigabe beenden?',
-    endRelease: 'Speichern und beenden',
+    endRelease: 'Freigabe beenden',
     save: 'Gerüst speichern',
     saved: 'Gerüst gespeichert',
     limitTitle: 'Kein weiteres Gerüst möglich',

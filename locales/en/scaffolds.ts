@@ -88,7 +88,7 @@ export const scaffolds = {
     classDetail: 'DIN EN 12811-1, in kN/m²',
     classRequired: 'Choose the load class.',
     load: 'Permitted load',
-    loadHint: 'This class allows up to {{load}} kN/m² ({{kilograms}} kg/m²). You can lower it.',
+    loadHint: 'At most {{load}} kN/m² ({{kilograms}} kg/m²) in this class.',
     loadInvalid: 'Enter a number above 0 with at most two decimals, such as 1.5.',
     loadTooHigh: 'This is more than the load class allows. Lower it, or choose a higher class.',
     minWidth: 'Decks from {{metres}} m wide',
