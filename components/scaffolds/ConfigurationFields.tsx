@@ -44,7 +44,7 @@ export function ConfigurationFields({ form, releasedConfiguration }: Configurati
   const classSegments = SCAFFOLD_CLASSES.map((value) => ({
     value,
     label: String(value),
-    detail: formatDecimal(t, getMaxLoad(value)),
+    detail: String(convertToKilogramsPerSquareMetre(getMaxLoad(value))),
   }));
 
   function selectClass(selectedClass: number) {

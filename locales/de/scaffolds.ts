@@ -88,7 +88,7 @@ export const scaffolds: typeof english = {
     newTitle: 'Neues Gerüst',
     label: 'Bezeichnung',
     labelPlaceholder: 'Zum Beispiel „Westfassade“',
-    classDetail: 'DIN EN 12811-1, in kN/m²',
+    classDetail: 'mit Last in kg/m²',
     classRequired: 'Wählen Sie die Lastklasse.',
     load: 'Zulässige Last',
     loadHint: 'In dieser Klasse höchstens {{load}} kN/m² ({{kilograms}} kg/m²).',

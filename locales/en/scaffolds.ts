@@ -85,7 +85,7 @@ export const scaffolds = {
     newTitle: 'New scaffold',
     label: 'Label',
     labelPlaceholder: 'Such as “West façade”',
-    classDetail: 'DIN EN 12811-1, in kN/m²',
+    classDetail: 'with its load in kg/m²',
     classRequired: 'Choose the load class.',
     load: 'Permitted load',
     loadHint: 'At most {{load}} kN/m² ({{kilograms}} kg/m²) in this class.',
