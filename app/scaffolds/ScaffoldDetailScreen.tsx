@@ -16,7 +16,7 @@ export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
   const match = useScaffold(route.params.scaffoldId);
   if (!match) return <UnavailableScreen />;
   const { overview } = match;
-  const { site } = match.siteOverview;
+  const { site, isDownloaded } = match.siteOverview;
   const isReadOnly = site.archived || !isStanding(overview);
   const isUsable = overview.status === 'released';
   // On a scaffold that must not be used, the defects matter more than the checks and come first.
@@ -28,7 +28,7 @@ export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
       footer={!isReadOnly && <ScaffoldFooter overview={overview} site={site} />}
       isScrollable={false}
     >
-      <HistoryList scaffold={overview.scaffold}>
+      <HistoryList scaffold={overview.scaffold} isDownloaded={isDownloaded}>
         <StatusBanner overview={overview} />
         <NextStepsCard overview={overview} />
         {isUsable && dailyCheckCard}

@@ -17,13 +17,15 @@ import { HistoryRow } from './HistoryRow';
 
 type HistoryListProps = {
   scaffold: ScaffoldFields;
+  /** An incomplete history could show a release without the block that followed it. */
+  isDownloaded: boolean;
   /** The part of the page above the history, which scrolls with it. */
   children: ReactNode;
 };
 
 const INITIAL_ROW_COUNT = 6;
 
-export function HistoryList({ scaffold, children }: HistoryListProps) {
+export function HistoryList({ scaffold, isDownloaded, children }: HistoryListProps) {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const { isRefreshing, onRefresh } = useRefresh();
@@ -52,7 +54,7 @@ export function HistoryList({ scaffold, children }: HistoryListProps) {
 
   return (
     <FlatList
-      data={entries}
+      data={isDownloaded ? entries : []}
       keyExtractor={({ kind, record }) => `${kind}:${record.id}`}
       renderItem={({ item, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === entries.length - 1}>
@@ -65,7 +67,7 @@ export function HistoryList({ scaffold, children }: HistoryListProps) {
           <SectionHeader title={t('scaffolds.history.title')} isInList />
         </>
       }
-      ListEmptyComponent={emptyStates[phase]}
+      ListEmptyComponent={emptyStates[isDownloaded ? phase : 'loading']}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={7}
       onEndReached={loadMore}

@@ -193,5 +193,6 @@ test('accessibility: a first sync that is half done', async ({ api, openPhone, t
   await captureScreen(page, 'site-downloading');
   await openCards(page, 'North façade');
   await expect(getBanner(page)).toContainText(t('scaffolds.banner.loadingTitle'));
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await captureScreen(page, 'scaffold-downloading');
 });
