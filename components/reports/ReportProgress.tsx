@@ -9,7 +9,7 @@ export function ReportProgress({ progress }: { progress: PhotoProgress | null })
   const { t } = useTranslation();
   if (!progress) return <LoadingState message={t('report.export.loadingRecords')} />;
   return (
-    <EmptyState illustration="allDone" title={t('report.export.loadingPhotos')}>
+    <EmptyState title={t('report.export.loadingPhotos')}>
       <ProgressBar {...progress} label={t('report.export.loadingPhotos')} />
     </EmptyState>
   );
