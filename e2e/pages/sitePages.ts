@@ -4,7 +4,9 @@ import type { Locator, Page } from '@playwright/test';
 
 /** A site's or a scaffold's card, whose accessible name starts with `title` and lists all that the card shows. */
 export function getCard(page: Page, title: string): Locator {
-  return page.getByRole('button', { name: `${title} · ` }).filter({ has: page.getByText(title, { exact: true }) });
+  return page
+    .getByRole('button', { name: `${title} · ` })
+    .filter({ has: page.getByText(title, { exact: true }) });
 }
 
 export function getBanner(page: Page): Locator {

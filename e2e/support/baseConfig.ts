@@ -46,7 +46,12 @@ export const baseConfig = defineConfig({
       name: 'server',
       command: 'npx tsx e2e/support/removeServerData.ts && npm run dev:server',
       url: `${SERVER_URL}/healthz`,
-      env: { LISTEN_HOST: '127.0.0.1', PORT: String(SERVER_PORT), DATABASE_URL: getDatabaseUrl(DATABASE_NAME), DATA_DIRECTORY },
+      env: {
+        LISTEN_HOST: '127.0.0.1',
+        PORT: String(SERVER_PORT),
+        DATABASE_URL: getDatabaseUrl(DATABASE_NAME),
+        DATA_DIRECTORY,
+      },
       timeout: STARTUP_TIMEOUT_MS,
     },
     {
