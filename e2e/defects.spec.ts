@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import type { Locator } from '@playwright/test';
 
 import { TEST_PHOTO_URI } from '@/dev/testing/testPhoto';
@@ -21,6 +23,17 @@ const test = baseTest.extend<{
     await use(pages);
   },
 });
+
+/** Writes a grey image of 12 megapixels and resolves to its path. */
+async function writeCameraSizedImage(): Promise<string> {
+  const imagePath = test.info().outputPath('photo.svg');
+  const content = '<rect width="100%" height="100%" fill="grey"/>';
+  await writeFile(
+    imagePath,
+    `<svg xmlns="http://www.w3.org/2000/svg" width="4000" height="3000">${content}</svg>`,
+  );
+  return imagePath;
+}
 
 /** Reads the image's size, and whether the pixel at its centre is red. */
 function inspectImage(image: Locator) {
@@ -132,7 +145,7 @@ test('photo markup: a second member downloads the stroke, and can show the origi
 }) => {
   await pages.getButton('Report defect').click();
   await pages.describeDefect(DESCRIPTION, 'red');
-  await pages.takePhoto();
+  await pages.takePhoto([await writeCameraSizedImage()]);
   await pages.getButton('Mark up photo 1').click();
   await pages.drawShape([0.2, 0.5], [0.8, 0.5]);
   await pages.getButton('Use photo').click();
@@ -149,8 +162,8 @@ test('photo markup: a second member downloads the stroke, and can show the origi
   await foremanPages.getButton('Show original').click();
   const original = await inspectImage(fullPhoto.getByAltText('Original photo'));
 
-  expect(marked).toEqual({ ...original, isCenterRed: true });
-  expect(original.isCenterRed).toBe(false);
+  expect(marked).toEqual({ width: 1920, height: 1440, isCenterRed: true });
+  expect(original).toEqual({ width: 1920, height: 1440, isCenterRed: false });
 });
 
 test('a check and its defect come back with the photo when the app is killed in the camera', async ({
