@@ -42,7 +42,13 @@ export function OutboxScreen({ navigation }: ScreenProps<'Outbox'>) {
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={t('sync.title')} subtitle={subtitle} onBack={navigation.goBack} />}
+      header={
+        <Header
+          title={t(items.length > 0 ? 'sync.title' : 'sync.idleTitle')}
+          subtitle={subtitle}
+          onBack={navigation.goBack}
+        />
+      }
       footer={
         <Footer
           primary={

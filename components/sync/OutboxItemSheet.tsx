@@ -6,7 +6,6 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
@@ -16,7 +15,9 @@ import { discardOutboxItem } from '@/services/outboxService';
 import { getOwnPhotoPath } from '@/services/photoPaths';
 import { confirm, showToast } from '@/stores/feedbackStore';
 
-import { formatItemText, formatItemTitle } from './outboxTexts';
+import { ItemSectionList } from './ItemSectionList';
+import { formatSectionsAsText, listItemSections } from './outboxItemContent';
+import { formatItemTitle } from './outboxTexts';
 
 type OutboxItemSheetProps = { item: OutboxItem; onClose: () => void };
 
@@ -26,7 +27,7 @@ export function OutboxItemSheet({ item, onClose }: OutboxItemSheetProps) {
   const account = useAccount();
   const { files, shareSheet } = useServices();
   const showError = useErrorAlert();
-  const text = formatItemText(t, item);
+  const sections = listItemSections(t, item);
 
   async function sharePhoto(photoId: string): Promise<void> {
     const uri = await files.getUri(getOwnPhotoPath(account, photoId, 'full'));
@@ -56,7 +57,7 @@ export function OutboxItemSheet({ item, onClose }: OutboxItemSheetProps) {
           variant="outline"
           icon="share-outline"
           label={t('common.share')}
-          onPress={() => shareSheet.shareText(text).catch(showError)}
+          onPress={() => shareSheet.shareText(formatSectionsAsText(sections)).catch(showError)}
           style={styles.button}
         />
         {item.failedEntry && (
@@ -79,9 +80,9 @@ export function OutboxItemSheet({ item, onClose }: OutboxItemSheetProps) {
           />
         ))}
       </ListGroup>
-      <Text variant="small" selectable>
-        {text}
-      </Text>
+      {sections.map((section, index) => (
+        <ItemSectionList key={index} section={section} />
+      ))}
     </BottomSheet>
   );
 }

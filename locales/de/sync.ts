@@ -11,6 +11,7 @@ export const sync: typeof english = {
     failed_other: '{{count}} Einträge nicht gesendet, teils nicht angenommen',
   },
   title: 'Noch nicht gesendet',
+  idleTitle: 'Abgleich',
   lastSynced: 'Letzter Abgleich: {{time}}',
   neverSynced: 'Noch kein Abgleich',
   failedSection: 'Nicht angenommen',

@@ -9,6 +9,7 @@ export const sync = {
     failed_other: '{{count}} items not sent, some not accepted',
   },
   title: 'Not sent yet',
+  idleTitle: 'Sync',
   lastSynced: 'Last synced: {{time}}',
   neverSynced: 'Not synced yet',
   failedSection: 'Not accepted',
