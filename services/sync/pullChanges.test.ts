@@ -153,3 +153,14 @@ test("reports the device clock's offset", async () => {
 
   expect(Math.round(account.status.getState().clockOffsetMs / 60_000)).toBe(60);
 });
+
+test('clears the network error with the first page', async () => {
+  const phone = await createTestPhone();
+  phone.interceptor = dropRequest;
+  await synchronizeNow(phone.account);
+  phone.interceptor = null;
+
+  await pullChanges(phone.account);
+
+  expect(phone.account.status.getState().syncError).toBeNull();
+});

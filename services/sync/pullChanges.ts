@@ -12,6 +12,8 @@ async function fetchPage(account: Account, since: string | undefined): Promise<S
   const { data } = await account.api.get<SyncPage>('/sync', { params: { since }, timeout: PULL_TIMEOUT_MS });
   if (typeof data.cursor !== 'string') throw new ApiError('the reply of /sync has no cursor');
   account.status.setState({
+    // The server answers again, which a long download must not hide until its end.
+    syncError: null,
     clockOffsetMs: account.services.clock.now().getTime() - Date.parse(data.server_time),
   });
   return data;
