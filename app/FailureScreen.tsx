@@ -8,7 +8,7 @@ import { logError } from '@/utils/logError';
 
 type FailureScreenProps = { error: unknown; onRetry: () => Promise<void> | void };
 
-/** Replaces the whole app when it cannot vouch for what it would show. */
+/** Replaces the whole app when its data cannot be read or a render throws. */
 export function FailureScreen({ error, onRetry }: FailureScreenProps) {
   const getErrorMessage = useErrorMessage();
   useEffect(() => {

@@ -11,7 +11,7 @@ const MIN_PASSWORD_LENGTH = 10;
 /** bcrypt reads no more than this. */
 const MAX_PASSWORD_BYTES = 72;
 
-// Catches typing slips only. The server decides which addresses it can deliver to.
+// Catches typos only. The server decides which addresses it can deliver to.
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
 const CODE_PATTERN = /^[0-9A-Z]{12}$/;
 

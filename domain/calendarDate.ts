@@ -12,6 +12,11 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
 
+/** Returns the date of the ISO 8601 timestamp `instant` in the device's time zone. */
+export function getInstantDate(instant: string): CalendarDate {
+  return toCalendarDate(new Date(instant));
+}
+
 /** Returns the start of `date` in the device's time zone. */
 export function toLocalDate(date: CalendarDate): Date {
   return parseISO(date);

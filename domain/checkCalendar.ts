@@ -1,6 +1,6 @@
 import type { CalendarDate, Defect, ScaffoldEvent, Site, Stored } from '@/types/records';
 
-import { addDays, addMonths, getIsoWeekday, listDates, toCalendarDate } from './calendarDate';
+import { addDays, addMonths, getInstantDate, getIsoWeekday, listDates } from './calendarDate';
 import type { InspectionHeader, ScaffoldFields } from './overview';
 import { deriveScaffoldStatus, isVoidRelease } from './scaffoldStatus';
 import { isWorkingDay, type WorkingDayRules } from './workingDays';
@@ -43,7 +43,7 @@ function wasReleasedAtEndOfDay(input: CheckCalendarInput<InspectionHeader>, date
     // Edits are undated, so no day of a release that an edit ended can be proven to be missed.
     configuration: inspections.find((row) => row.performed_on > date)?.configuration ?? scaffold,
     inspections: inspections.filter((row) => row.performed_on <= date),
-    defects: input.defects.filter((defect) => toCalendarDate(new Date(defect.created_at)) <= date),
+    defects: input.defects.filter((defect) => getInstantDate(defect.created_at) <= date),
     events: input.events.filter((event) => event.occurred_on <= date),
   });
   return status === 'released';

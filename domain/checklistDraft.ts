@@ -40,7 +40,7 @@ export function listAnswers(answers: ChecklistDraft['answers'], questions: Quest
   return questions.flatMap((question) => findAnswer(answers, question) ?? []);
 }
 
-/** Looks behind `afterKey` first, then from the start. */
+/** Searches after `afterKey` first, then from the start. */
 export function findNextOpenQuestion(
   answers: ChecklistDraft['answers'],
   questions: Question[],
@@ -80,7 +80,7 @@ export function applyFinding(
   };
 }
 
-/** Takes over what the Defect editor wrote into `stored`. */
+/** Copies the findings that the Defect editor wrote into `stored`. */
 export function mergeFindings<Draft extends ChecklistDraft>(draft: Draft, stored: ChecklistDraft): Draft {
   const findings = Object.entries(stored.answers).filter(([, answer]) => answer.value === 'no');
   return {

@@ -9,7 +9,7 @@ export interface RoundSummary {
   outcomeCount: number;
 }
 
-/** Passes over scaffolds that were dismantled or removed since the round began. */
+/** Skips scaffolds that were dismantled or removed since the round began. */
 function listStandingScaffolds(scaffoldIds: string[], siteScaffolds: ScaffoldOverview[]): ScaffoldOverview[] {
   const overviewsById = new Map(siteScaffolds.map((overview) => [overview.scaffold.id, overview]));
   return scaffoldIds

@@ -17,7 +17,7 @@ export function isDeadlineInRange(deadline: CalendarDate, performedOn: CalendarD
   return deadline >= performedOn && deadline <= getLatestDeadline(performedOn);
 }
 
-export function hasNoAnswer(answers: Pick<Answer, 'value'>[]): boolean {
+export function hasNegativeAnswer(answers: Pick<Answer, 'value'>[]): boolean {
   return answers.some((answer) => answer.value === 'no');
 }
 
@@ -26,5 +26,5 @@ export function isOnlyNotApplicable(answers: Pick<Answer, 'value'>[]): boolean {
 }
 
 export function deriveDailyResult(answers: Pick<Answer, 'value'>[]): 'ok' | 'defects' {
-  return hasNoAnswer(answers) ? 'defects' : 'ok';
+  return hasNegativeAnswer(answers) ? 'defects' : 'ok';
 }

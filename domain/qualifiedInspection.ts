@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Answer, CalendarDate, Configuration, InspectionReason } from '@/types/records';
 
 import { type ChecklistDraft, createChecklistDraft } from './checklistDraft';
-import { hasNoAnswer, isDeadlineInRange } from './inspectionRules';
+import { hasNegativeAnswer, isDeadlineInRange } from './inspectionRules';
 import { hasOpenRedDefect, type ScaffoldOverview } from './overview';
 import { getConfiguration, isRelease, isSameConfiguration } from './scaffoldStatus';
 import { optionalTextSchema, requiredNameSchema } from './textInput';
@@ -107,7 +107,7 @@ export function findReleaseRestriction(
   if (hasOpenRedDefect(overview)) return 'open_red_defect';
   if (draft.hasRaisedBlock) return 'block_raised';
   if (!isSameConfiguration(draft.configuration, overview.scaffold)) return 'configuration_changed';
-  return hasNoAnswer(answers) ? 'no_answer' : null;
+  return hasNegativeAnswer(answers) ? 'no_answer' : null;
 }
 
 /** An open red defect cannot be acknowledged, so it is left out. */
@@ -123,7 +123,7 @@ export function suggestReason(overview: ScaffoldOverview): InspectionReason {
     !isSameConfiguration(decidingInspection.configuration, scaffold);
   if (isModified) return 'after_modification';
   if (blockingEvents.some((event) => event.kind !== 'manual_block')) return 'after_event';
-  const wasClosed =
+  const wasUnusable =
     blockingDefects.length > 0 || blockingEvents.length > 0 || !isRelease(decidingInspection.result);
-  return wasClosed ? 'after_repair' : 'recurring';
+  return wasUnusable ? 'after_repair' : 'recurring';
 }

@@ -1,6 +1,6 @@
 import type { CalendarDate, Defect, Inspection, ScaffoldEvent, Site, Stored } from '@/types/records';
 
-import { toCalendarDate } from './calendarDate';
+import { getInstantDate } from './calendarDate';
 import { buildCheckCalendar } from './checkCalendar';
 import type { InspectionHeader, ScaffoldOverview } from './overview';
 import { type DateRange, isInRange } from './reportRange';
@@ -52,10 +52,6 @@ interface ScaffoldReportInput extends ReportRecords {
   today: CalendarDate;
 }
 
-function toDate(instant: string): CalendarDate {
-  return toCalendarDate(new Date(instant));
-}
-
 function findOpeningRelease(input: ScaffoldReportInput): OpeningRelease | null {
   const { from } = input.range;
   const { scaffold } = input.overview;
@@ -70,7 +66,7 @@ function findOpeningRelease(input: ScaffoldReportInput): OpeningRelease | null {
 
   const blocks = findUnclearedBlocks(
     inspection,
-    input.defects.filter((defect) => toDate(defect.created_at) < from),
+    input.defects.filter((defect) => getInstantDate(defect.created_at) < from),
     input.events.filter((event) => event.occurred_on < from),
   );
   if (blocks.defects.length + blocks.events.length > 0) return { inspection, state: 'blocked' };
@@ -129,7 +125,7 @@ export function buildScaffoldReport(input: ScaffoldReportInput): ScaffoldReport 
       (defect) =>
         defect.closed_at === null ||
         blockIds.has(defect.id) ||
-        (toDate(defect.created_at) <= range.to && toDate(defect.closed_at) >= range.from),
+        (getInstantDate(defect.created_at) <= range.to && getInstantDate(defect.closed_at) >= range.from),
     ),
   };
 }

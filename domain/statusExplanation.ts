@@ -1,6 +1,6 @@
 import type { CalendarDate, Defect, ScaffoldEvent } from '@/types/records';
 
-import { toCalendarDate } from './calendarDate';
+import { getInstantDate } from './calendarDate';
 import type { OutboxEntry } from './mutations';
 import { hasOpenRedDefect, type InspectionHeader, type ScaffoldOverview } from './overview';
 import { isOpenRedDefect, isRelease } from './scaffoldStatus';
@@ -86,5 +86,5 @@ export function listSyncNotes(overview: ScaffoldOverview, outbox: OutboxEntry[])
 }
 
 export function isSyncStale(lastSyncedAt: string | null, today: CalendarDate): boolean {
-  return lastSyncedAt === null || toCalendarDate(new Date(lastSyncedAt)) < today;
+  return lastSyncedAt === null || getInstantDate(lastSyncedAt) < today;
 }

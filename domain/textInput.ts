@@ -32,5 +32,5 @@ export const optionalNameSchema = nameSchema.transform((name) => name || null);
 export const requiredTextSchema = textSchema.min(1, 'validation.required');
 export const optionalTextSchema = textSchema.transform((text) => text || null);
 
-/** Orders as people count: "House 2" before "House 10", and "Ä" with "A". */
+/** Natural sort order: "House 2" before "House 10", and "Ä" with "A". */
 export const compareNames = new Intl.Collator('de', { numeric: true }).compare;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { confirm, type ConfirmOptions, showToast } from '@/stores/feedbackStore';
+import { type ConfirmOptions, showConfirmation, showToast } from '@/stores/feedbackStore';
 
 import { useErrorAlert } from './useErrorMessage';
 
@@ -12,18 +12,18 @@ export interface UserAction {
 
 /** `runAction` asks, performs, and reports the outcome in a toast or a dialog. It resolves to whether `perform` succeeded. */
 export function useAction(): { isRunning: boolean; runAction(action: UserAction): Promise<boolean> } {
-  const showErrorAlert = useErrorAlert();
+  const showError = useErrorAlert();
   const [isRunning, setIsRunning] = useState(false);
 
   async function runAction({ confirmation, perform, successMessage }: UserAction): Promise<boolean> {
-    if (confirmation && !(await confirm(confirmation))) return false;
+    if (confirmation && !(await showConfirmation(confirmation))) return false;
     setIsRunning(true);
     try {
       await perform();
       showToast(successMessage);
       return true;
     } catch (error) {
-      showErrorAlert(error);
+      showError(error);
       return false;
     } finally {
       setIsRunning(false);

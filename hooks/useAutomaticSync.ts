@@ -10,7 +10,7 @@ import { logError } from '@/utils/logError';
 
 import { useOnForeground } from './useOnForeground';
 
-/** Leaves start-up to the first screen. */
+/** Keeps the cleanup from delaying the first screen. */
 const CLEANUP_DELAY_MS = 10_000;
 
 export function useAutomaticSync(account: Account): void {

@@ -6,7 +6,7 @@ import type { Account } from '@/services/account';
 import { loadCheckHistory } from '@/services/checkHistoryService';
 import type { CalendarDate, Site } from '@/types/records';
 
-import { type QueryState, useLocalQuery } from './useLocalQuery';
+import { type Query, useLocalQuery } from './useLocalQuery';
 import { useToday } from './useSnapshot';
 
 export function useCheckCalendar(
@@ -14,7 +14,7 @@ export function useCheckCalendar(
   scaffold: ScaffoldFields,
   from: CalendarDate,
   to: CalendarDate,
-): QueryState<CheckDay[]> & { retry(): void } {
+): Query<CheckDay[]> {
   const today = useToday();
   const loadDays = useCallback(
     async (account: Account) => {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { hasNoAnswer } from '@/domain/inspectionRules';
+import { hasNegativeAnswer } from '@/domain/inspectionRules';
 
 import type { Checklist } from './useChecklist';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -12,7 +12,7 @@ export function useChecklistGuard(
 ): { allowLeave: () => void } {
   const { t } = useTranslation();
   return useDiscardGuard(answers.length > 0, {
-    message: hasNoAnswer(answers) ? t('inspections.discardWithFindings') : undefined,
+    message: hasNegativeAnswer(answers) ? t('inspections.discardWithFindings') : undefined,
     onDiscard: writer.discard,
     onStepBack,
   });

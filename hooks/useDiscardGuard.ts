@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { confirm } from '@/stores/feedbackStore';
+import { showConfirmation } from '@/stores/feedbackStore';
 
 export function confirmDiscard(t: TFunction): Promise<boolean> {
-  return confirm({
+  return showConfirmation({
     title: t('common.discardDialog.title'),
     message: t('common.discardDialog.message'),
     confirmLabel: t('common.discardDialog.confirm'),
@@ -42,7 +42,7 @@ export function useDiscardGuard(
   async function confirmLeave(action: NavigationAction) {
     if (isLeaveAllowed.current) return navigation.dispatch(action);
     if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) return onStepBack();
-    const shouldDiscard = await confirm({
+    const shouldDiscard = await showConfirmation({
       title: t('common.discardDialog.title'),
       message: message ?? t('common.discardDialog.message'),
       confirmLabel: t('common.discardDialog.confirm'),

@@ -6,7 +6,7 @@ import { showAlert } from '@/stores/feedbackStore';
 import { formatErrorCode } from '@/utils/formatText';
 import { logError } from '@/utils/logError';
 
-/** Returns the function that words any caught error for the user. */
+/** Returns the function that translates any caught error into a message for the user. */
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return useCallback((error) => formatErrorCode(t, getErrorCode(error)), [t]);

@@ -5,10 +5,10 @@ import type { Account } from '@/services/account';
 import { listInvitations } from '@/services/teamService';
 import type { Invitation } from '@/types/records';
 
-import { type QueryState, useLocalQuery } from './useLocalQuery';
+import { type Query, useLocalQuery } from './useLocalQuery';
 
 /** Invitations are not synced. The server is asked when the site changes and when the screen regains focus. */
-export function useInvitations(siteId: string): QueryState<Invitation[]> & { retry(): void } {
+export function useInvitations(siteId: string): Query<Invitation[]> {
   const navigation = useNavigation();
   const load = useCallback((account: Account) => listInvitations(account, siteId), [siteId]);
   const query = useLocalQuery(load, siteId);

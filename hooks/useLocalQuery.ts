@@ -5,17 +5,16 @@ import type { Account } from '@/services/account';
 
 import { useSnapshot } from './useSnapshot';
 
-export type QueryState<Data> =
+type QueryState<Data> =
   { phase: 'loading' } | { phase: 'failed'; error: unknown } | { phase: 'loaded'; data: Data };
+
+export type Query<Data> = QueryState<Data> & { retry(): void };
 
 /**
  * Reads SQLite, and again whenever `load` or a record of `siteId` (of any site when it is omitted) changes.
  * The previous data stays during a reload. Wrap `load` in `useCallback`.
  */
-export function useLocalQuery<Data>(
-  load: (account: Account) => Promise<Data>,
-  siteId?: string,
-): QueryState<Data> & { retry(): void } {
+export function useLocalQuery<Data>(load: (account: Account) => Promise<Data>, siteId?: string): Query<Data> {
   const account = useAccount();
   const revision = useSnapshot(({ sites }) =>
     siteId === undefined ? sites : sites.find(({ site }) => site.id === siteId),

@@ -10,7 +10,7 @@ import { logError } from '@/utils/logError';
 
 import { useOnForeground } from './useOnForeground';
 
-/** Lets a save finish and its screen draw first, and joins the changes of one sync. */
+/** Lets a save finish and its screen render first, and batches the changes of one sync. */
 const UPDATE_DELAY_MS = 300;
 
 /** Keeps notifications in step with the snapshot, the language and the permission, until the session ends. */

@@ -1,7 +1,7 @@
 import { type RefObject, useMemo, useRef } from 'react';
 import { AccessibilityInfo, type ScrollView, useWindowDimensions, type View } from 'react-native';
 
-/** Leaves the last answer in sight, and puts the next buttons where a thumb reaches them. */
+/** Keeps the previous answer visible, and the next buttons within reach of the thumb. */
 const TOP_OFFSET_PER_WINDOW_HEIGHT = 0.3;
 
 export interface QuestionScroll {

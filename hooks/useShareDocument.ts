@@ -11,8 +11,11 @@ import { logError } from '@/utils/logError';
 /** Outlives a screen, as printing does. Two web views with large documents can exhaust the memory. */
 const usePrintStore = create(() => ({ isPrinting: false }));
 
-/** `share` turns a document into a PDF and opens the share sheet. It reports a failure in a dialog. */
-export function useShareDocument(): { isPrinting: boolean; share(document: PrintDocument): Promise<void> } {
+/** `shareDocument` turns a document into a PDF and opens the share sheet. It reports a failure in a dialog. */
+export function useShareDocument(): {
+  isPrinting: boolean;
+  shareDocument(document: PrintDocument): Promise<void>;
+} {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { printer, shareSheet } = useServices();
@@ -41,7 +44,7 @@ export function useShareDocument(): { isPrinting: boolean; share(document: Print
     }
   }
 
-  async function share(document: PrintDocument): Promise<void> {
+  async function shareDocument(document: PrintDocument): Promise<void> {
     const uri = await printDocument(document);
     if (uri === null || !navigation.isFocused()) return;
     await shareSheet
@@ -49,5 +52,5 @@ export function useShareDocument(): { isPrinting: boolean; share(document: Print
       .catch((error: unknown) => showFailure(error, 'shareFailed'));
   }
 
-  return { isPrinting, share };
+  return { isPrinting, shareDocument };
 }

@@ -19,6 +19,11 @@ export function useToday(): CalendarDate {
   return useSnapshot((snapshot) => snapshot.today);
 }
 
+/** False until the first pull, while the absence of records proves nothing. */
+export function useHasSynced(): boolean {
+  return useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
+}
+
 export function useProfile(): Profile {
   return useSnapshot((snapshot) => snapshot.profile);
 }

@@ -11,6 +11,10 @@ export function useSyncStatus<Value>(select: (status: AccountStatus) => Value): 
   return useStore(useAccount().status, select);
 }
 
+export function useHasSyncError(): boolean {
+  return useSyncStatus((status) => status.syncError !== null);
+}
+
 /** True without a network, and when the last sync did not reach the server. */
 export function useIsOffline(): boolean {
   const isOnline = useConnectivityStore((state) => state.isOnline);

@@ -23,7 +23,7 @@ export async function runWithStoredRoutes(
 }
 
 /** Resolves to the screens that were open when the app was killed during a pick, once. */
-export async function takeInterruptedRoutes(account: Account): Promise<OpenRoute[]> {
+export async function consumeInterruptedRoutes(account: Account): Promise<OpenRoute[]> {
   const routes = await readDraft<OpenRoute[]>(account, OPEN_ROUTES_KEY);
   if (routes) await deleteDraft(account, OPEN_ROUTES_KEY);
   return routes ?? [];

@@ -17,7 +17,7 @@ export async function loadLanguageChoice(account: Account): Promise<LanguageChoi
   return choice ?? 'device';
 }
 
-/** Call it before anything is worded for `account`: by the screens, and by the background task. */
+/** Call it before any text is translated for `account`: by the screens, and by the background task. */
 export async function applyStoredLanguage(account: Account): Promise<void> {
   const choice = await loadLanguageChoice(account);
   const language = choice === 'device' ? getDeviceLanguage() : choice;

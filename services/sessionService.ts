@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Schemas } from '@/types/records';
 import { logError } from '@/utils/logError';
+import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
 
 import type { Account, AccountStatus } from './account';
 import { createApiClient } from './api/apiClient';
@@ -27,7 +28,7 @@ interface OpenSession {
 
 interface SessionSlot {
   session: OpenSession | null;
-  queueTail: Promise<unknown>;
+  enqueueTask: TaskQueue;
 }
 
 // The screens and the background task share one process, and so must share one database connection.
@@ -38,11 +39,9 @@ function runInSlot<Result>(
   services: CoreServices,
   task: (slot: SessionSlot) => Promise<Result>,
 ): Promise<Result> {
-  const slot = slots.get(services) ?? { session: null, queueTail: Promise.resolve() };
+  const slot = slots.get(services) ?? { session: null, enqueueTask: createTaskQueue() };
   slots.set(services, slot);
-  const result = slot.queueTail.then(() => task(slot));
-  slot.queueTail = Promise.allSettled([result]);
-  return result;
+  return slot.enqueueTask(() => task(slot));
 }
 
 function getDatabaseName(accountId: string): string {

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** The system's hint. It words messages and never gates a request. */
+/** The system's hint. It selects messages and never prevents a request. */
 export const useConnectivityStore = create<{ isOnline: boolean }>(() => ({ isOnline: true }));

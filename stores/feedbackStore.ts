@@ -47,7 +47,7 @@ function openDialog(options: ConfirmOptions, hasCancelButton: boolean): Promise<
 }
 
 /** Resolves to false when the user cancels, and when a newer dialog replaces this one. */
-export function confirm(options: ConfirmOptions): Promise<boolean> {
+export function showConfirmation(options: ConfirmOptions): Promise<boolean> {
   return openDialog(options, true);
 }
 

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import type { TFunction } from 'i18next';
 
-import { countDaysBetween, getIsoWeekday, toCalendarDate, toLocalDate } from '@/domain/calendarDate';
+import { countDaysBetween, getInstantDate, getIsoWeekday, toLocalDate } from '@/domain/calendarDate';
 import type { CalendarDate } from '@/types/records';
 
 const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
@@ -66,7 +66,7 @@ export function formatTime(instant: string): string {
 
 /** Returns "11.01.2027" in the device's time zone. */
 export function formatInstantDate(instant: string): string {
-  return formatDate(toCalendarDate(new Date(instant)));
+  return formatDate(getInstantDate(instant));
 }
 
 /** Returns "11.01.2027, 07:11" in the device's time zone. */
@@ -76,5 +76,5 @@ export function formatDateTime(instant: string): string {
 
 /** Returns "Today, 07:11" or "Fri 08.01., 06:58" in the device's time zone. */
 export function formatRelativeDateTime(t: TFunction, instant: string, today: CalendarDate): string {
-  return `${formatRelativeDate(t, toCalendarDate(new Date(instant)), today)}, ${formatTime(instant)}`;
+  return `${formatRelativeDate(t, getInstantDate(instant), today)}, ${formatTime(instant)}`;
 }

@@ -4,13 +4,21 @@ import type { DisplayStatus, ScaffoldFields } from '@/domain/overview';
 import { convertToKilogramsPerSquareMetre, getMaxLoad } from '@/domain/scaffoldClasses';
 import type { Configuration } from '@/types/records';
 
-import { joinDetails } from './formatText';
+import { formatDecimal, joinDetails } from './formatText';
+
+export function formatKilonewtons(t: TFunction, loadKnM2: number): string {
+  return `${formatDecimal(t, loadKnM2)} kN/m²`;
+}
+
+export function formatKilograms(loadKnM2: number): string {
+  return `${convertToKilogramsPerSquareMetre(loadKnM2)} kg/m²`;
+}
 
 /** Returns "Load class 3 · 200 kg/m² · W06". A scaffold without a load of its own has that of its class. */
 export function formatConfiguration(t: TFunction, configuration: Configuration): string {
   const { scaffold_class, load_kn_m2, width_class } = configuration;
-  const kilograms = convertToKilogramsPerSquareMetre(load_kn_m2 ?? getMaxLoad(scaffold_class));
-  return joinDetails(`${t('terms.loadClass')} ${scaffold_class}`, `${kilograms} kg/m²`, width_class);
+  const load = formatKilograms(load_kn_m2 ?? getMaxLoad(scaffold_class));
+  return joinDetails(`${t('terms.loadClass')} ${scaffold_class}`, load, width_class);
 }
 
 /** Returns "Façade scaffold · courtyard", or an empty text when the scaffold has neither type nor location. */

@@ -1,8 +1,15 @@
 import type { TFunction } from 'i18next';
 
+/** Five decimals of a degree are about one metre. */
+const COORDINATE_DIGITS = 5;
+
 /** Returns "1.5" in English and "1,5" in German, without trailing zeros. */
 export function formatDecimal(t: TFunction, value: number, maxFractionDigits = 2): string {
   return String(Number(value.toFixed(maxFractionDigits))).replace('.', t('common.decimalSeparator'));
+}
+
+export function formatCoordinates(lat: number, lng: number): string {
+  return `${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`;
 }
 
 /** Joins the non-empty parts with a middle dot: "Façade scaffold · courtyard". */

@@ -4,7 +4,7 @@ import { usePendingLinkStore } from '@/app/navigation/useIncomingLinks';
 import { Notice } from '@/components/ui/Notice';
 import { useSessionStore } from '@/stores/sessionStore';
 
-/** Says why the user has to sign in, when that was not their own idea. */
+/** Explains a sign-in that an expired session or a pending link requires. */
 export function SignInNotices() {
   const { t } = useTranslation();
   const isExpired = useSessionStore((session) => session.phase === 'signed_out' && session.isExpired);

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
-import { takeInterruptedRoutes } from '@/services/interruptedPickService';
+import { consumeInterruptedRoutes } from '@/services/interruptedPickService';
 import { logError } from '@/utils/logError';
 
 /** Reopens the screens that Android closed with the app while the camera was open. The last one takes the photo. */
@@ -11,7 +11,7 @@ export function InterruptedPickRestorer() {
   const navigation = useNavigation();
 
   useEffect(() => {
-    takeInterruptedRoutes(account)
+    consumeInterruptedRoutes(account)
       .then((routes) => {
         for (const route of routes) {
           const params = route === routes.at(-1) ? { ...route.params, isRestored: true } : route.params;

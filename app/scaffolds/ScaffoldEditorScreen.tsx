@@ -4,16 +4,16 @@ import { useRef, useState } from 'react';
 import { type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RefusalScreen } from '@/components/forms/RefusalScreen';
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { ConfigurationFields } from '@/components/scaffolds/ConfigurationFields';
 import { ErectorFields } from '@/components/scaffolds/ErectorFields';
 import { ScaffoldDetailFields } from '@/components/scaffolds/ScaffoldDetailFields';
-import { RefusalScreen } from '@/components/sites/RefusalScreen';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Header } from '@/components/ui/Header';
 import { useAccount } from '@/contexts/AccountContext';
 import { MAX_SCAFFOLD_COUNT } from '@/domain/limits';
 import type { ScaffoldOverview, SiteOverview } from '@/domain/overview';
@@ -25,11 +25,11 @@ import {
   scaffoldFormSchema,
 } from '@/domain/scaffoldForm';
 import { isSameConfiguration } from '@/domain/scaffoldStatus';
+import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useErrorAlert } from '@/hooks/useErrorMessage';
 import { useScaffold, useSite, useToday } from '@/hooks/useSnapshot';
 import { createScaffold, editScaffold } from '@/services/scaffoldService';
-import { confirm, showToast } from '@/stores/feedbackStore';
+import type { ConfirmOptions } from '@/stores/feedbackStore';
 import type { ScreenProps } from '@/types/navigation';
 import { formatDecimal } from '@/utils/formatText';
 
@@ -47,7 +47,7 @@ export function ScaffoldEditorScreen({ route }: ScreenProps<'ScaffoldEditor'>) {
   if (overview || !isLimitReached) return <ScaffoldForm siteOverview={siteOverview} overview={overview} />;
   return (
     <RefusalScreen
-      headerTitle={t('scaffolds.editor.newTitle')}
+      screenTitle={t('scaffolds.editor.newTitle')}
       title={t('scaffolds.editor.limitTitle')}
       message={t('errors.scaffold_limit_reached')}
     />
@@ -59,41 +59,45 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
   const navigation = useNavigation();
   const account = useAccount();
   const today = useToday();
-  const showError = useErrorAlert();
+  const { runAction } = useAction();
   const scrollRef = useRef<FormScrollRef>(null);
   // Changes are measured against the scaffold as it was opened, so that a save keeps what others edit meanwhile.
-  const [opened] = useState(overview?.scaffold ?? null);
+  const [openedScaffold] = useState(overview?.scaffold ?? null);
   const form = useForm({
     resolver: zodResolver(scaffoldFormSchema),
-    defaultValues: getScaffoldFormDefaults(opened, today, (load) => formatDecimal(t, load)),
+    defaultValues: getScaffoldFormDefaults(openedScaffold, today, (load) => formatDecimal(t, load)),
   });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const releasedConfiguration = overview?.status === 'released' ? opened : null;
+  const releasedConfiguration = overview?.status === 'released' ? openedScaffold : null;
 
-  async function confirmConfiguration(values: ScaffoldFormOutput): Promise<boolean> {
-    if (releasedConfiguration === null || isSameConfiguration(releasedConfiguration, values)) return true;
-    return confirm({
+  function getConfirmation(values: ScaffoldFormOutput): ConfirmOptions | undefined {
+    if (releasedConfiguration === null || isSameConfiguration(releasedConfiguration, values))
+      return undefined;
+    return {
       title: t('scaffolds.editor.endReleaseQuestion'),
       message: t('scaffolds.editor.endsReleaseMessage'),
       confirmLabel: t('scaffolds.editor.endRelease'),
       icon: 'warning',
       isDestructive: true,
-    });
+    };
   }
 
-  async function saveScaffold(values: ScaffoldFormOutput) {
-    if (!(await confirmConfiguration(values))) return;
-    try {
-      if (opened) await editScaffold(account, opened.id, pickChangedFields(opened, values));
-      const createdId = opened ? null : await createScaffold(account, { site_id: site.id, ...values });
-      allowLeave();
-      showToast(t('scaffolds.editor.saved'));
-      navigation.dispatch(
-        createdId ? StackActions.replace('ScaffoldDetail', { scaffoldId: createdId }) : StackActions.pop(),
-      );
-    } catch (error) {
-      showError(error);
-    }
+  function saveScaffold(values: ScaffoldFormOutput): Promise<boolean> {
+    return runAction({
+      confirmation: getConfirmation(values),
+      async perform() {
+        if (openedScaffold)
+          await editScaffold(account, openedScaffold.id, pickChangedFields(openedScaffold, values));
+        const createdId = openedScaffold
+          ? null
+          : await createScaffold(account, { site_id: site.id, ...values });
+        allowLeave();
+        navigation.dispatch(
+          createdId ? StackActions.replace('ScaffoldDetail', { scaffoldId: createdId }) : StackActions.pop(),
+        );
+      },
+      successMessage: t('scaffolds.editor.saved'),
+    });
   }
 
   // An invalid text field is focused by the form, but the class buttons cannot take the focus.
@@ -105,10 +109,9 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
     <FormScreen
       scrollRef={scrollRef}
       header={
-        <Header
-          title={t(opened ? 'scaffolds.edit' : 'scaffolds.editor.newTitle')}
+        <FormHeader
+          title={t(openedScaffold ? 'scaffolds.edit' : 'scaffolds.editor.newTitle')}
           subtitle={site.name}
-          onClose={() => navigation.goBack()}
         />
       }
       footer={

@@ -3,12 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { passwordFormSchema } from '@/domain/accountForms';
@@ -38,7 +38,7 @@ export function PasswordEditorScreen({ navigation }: ScreenProps<'PasswordEditor
 
   return (
     <FormScreen
-      header={<Header title={title} subtitle={email} onClose={() => navigation.goBack()} />}
+      header={<FormHeader title={title} subtitle={email} />}
       footer={
         <Footer
           primary={<Button label={t('auth.password.submit')} isBusy={isSubmitting} onPress={submit} />}

@@ -3,10 +3,10 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/auth/ProfileFields';
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { profileFormSchema } from '@/domain/accountForms';
@@ -39,9 +39,7 @@ export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>
 
   return (
     <FormScreen
-      header={
-        <Header title={t('settings.profile.title')} subtitle={email} onClose={() => navigation.goBack()} />
-      }
+      header={<FormHeader title={t('settings.profile.title')} subtitle={email} />}
       footer={<Footer primary={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />} />}
     >
       {formError && <Notice tone="red" message={formError} />}

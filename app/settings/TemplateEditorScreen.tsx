@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { QuestionSheet } from '@/components/settings/QuestionSheet';
 import { TemplateQuestionRow } from '@/components/settings/TemplateQuestionRow';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { Header } from '@/components/ui/Header';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -22,7 +22,7 @@ import { useErrorAlert } from '@/hooks/useErrorMessage';
 import { useSite, useSitePermissions } from '@/hooks/useSnapshot';
 import { getCurrentLanguage } from '@/locales/i18n';
 import { editSite } from '@/services/siteService';
-import { confirm, showToast } from '@/stores/feedbackStore';
+import { showConfirmation, showToast } from '@/stores/feedbackStore';
 import type { ScreenProps } from '@/types/navigation';
 import type { Site, TemplateItem } from '@/types/records';
 
@@ -35,7 +35,7 @@ function TemplateEditor({ site }: { site: Site }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const showErrorAlert = useErrorAlert();
+  const showError = useErrorAlert();
   const isEditable = useSitePermissions(site).canEditSite && !site.archived;
   // Null until the first change, so that another member's edit shows and is not saved over.
   const [draft, setDraft] = useState<TemplateItem[] | null>(null);
@@ -54,7 +54,7 @@ function TemplateEditor({ site }: { site: Site }) {
   }
 
   async function resetTemplate(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       icon: 'refresh',
       title: t('settings.template.resetTitle'),
       message: t('settings.template.resetMessage'),
@@ -80,16 +80,10 @@ function TemplateEditor({ site }: { site: Site }) {
       onPress={() => setEditedKey(account.services.createUuid())}
     />
   );
-  const saveButton = <Button label={t('common.save')} onPress={() => saveTemplate().catch(showErrorAlert)} />;
+  const saveButton = <Button label={t('common.save')} onPress={() => saveTemplate().catch(showError)} />;
   return (
     <Screen
-      header={
-        <Header
-          title={t('settings.template.title')}
-          subtitle={site.name}
-          onClose={() => navigation.goBack()}
-        />
-      }
+      header={<FormHeader title={t('settings.template.title')} subtitle={site.name} />}
       footer={isEditable && <Footer primary={saveButton} />}
     >
       <PageTitle

@@ -48,7 +48,7 @@ export function TemplateSitesScreen({ navigation }: ScreenProps<'TemplateSites'>
       overviews
         .map(({ site }) => site)
         .filter((site) => !site.archived)
-        .sort((a, b) => compareNames(a.name, b.name)),
+        .sort((left, right) => compareNames(left.name, right.name)),
     [overviews],
   );
   const header = <DetailHeader title={t('settings.template.title')} />;

@@ -5,12 +5,12 @@ import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EventFields } from '@/components/events/EventFields';
+import { RefusalScreen } from '@/components/forms/RefusalScreen';
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
-import { RefusalScreen } from '@/components/sites/RefusalScreen';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
-import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { type EventFormInput, type EventFormOutput, eventFormSchema } from '@/domain/eventForm';
@@ -32,7 +32,7 @@ export function ReportEventScreen({ route }: ScreenProps<'ReportEvent'>) {
   if (!siteOverview.scaffolds.some(isStanding)) {
     return (
       <RefusalScreen
-        headerTitle={t('events.title')}
+        screenTitle={t('events.title')}
         title={t('events.empty.title')}
         message={t('events.empty.message')}
       />
@@ -93,7 +93,7 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
   return (
     <FormScreen
       scrollRef={scrollRef}
-      header={<Header title={t('events.title')} subtitle={site.name} onClose={() => navigation.goBack()} />}
+      header={<FormHeader title={t('events.title')} subtitle={site.name} />}
       footer={
         <Footer
           primary={

@@ -4,22 +4,21 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RefusalScreen } from '@/components/forms/RefusalScreen';
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
-import { RefusalScreen } from '@/components/sites/RefusalScreen';
 import { SiteFields } from '@/components/sites/SiteFields';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Header } from '@/components/ui/Header';
 import { useAccount } from '@/contexts/AccountContext';
 import { MAX_SITE_COUNT } from '@/domain/limits';
 import { pickChangedFields } from '@/domain/recordBuilders';
 import { getSiteFormDefaults, type SiteFormOutput, siteFormSchema } from '@/domain/siteForm';
+import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useErrorAlert } from '@/hooks/useErrorMessage';
 import { useSite, useSites } from '@/hooks/useSnapshot';
 import { createSite, editSite } from '@/services/siteService';
-import { showToast } from '@/stores/feedbackStore';
 import type { ScreenProps } from '@/types/navigation';
 import type { Site } from '@/types/records';
 
@@ -35,7 +34,7 @@ export function SiteEditorScreen({ route }: ScreenProps<'SiteEditor'>) {
   if (!isLimitReached) return <SiteForm site={null} />;
   return (
     <RefusalScreen
-      headerTitle={t('sites.editor.newTitle')}
+      screenTitle={t('sites.editor.newTitle')}
       title={t('sites.editor.limitTitle')}
       message={t('errors.site_limit_reached')}
     />
@@ -46,7 +45,7 @@ function SiteForm({ site }: { site: Site | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const showError = useErrorAlert();
+  const { runAction } = useAction();
   // Changes are measured against the site as it was opened, so that a save keeps what others edit meanwhile.
   const [openedSite] = useState(site);
   const { control, handleSubmit, formState } = useForm({
@@ -55,29 +54,23 @@ function SiteForm({ site }: { site: Site | null }) {
   });
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
-  async function saveSite(values: SiteFormOutput) {
-    try {
-      if (openedSite) await editSite(account, openedSite.id, pickChangedFields(openedSite, values));
-      const createdId = openedSite ? null : await createSite(account, values);
-      allowLeave();
-      showToast(t('sites.editor.saved'));
-      navigation.dispatch(
-        createdId ? StackActions.replace('SiteDetail', { siteId: createdId }) : StackActions.pop(),
-      );
-    } catch (error) {
-      showError(error);
-    }
+  function saveSite(values: SiteFormOutput): Promise<boolean> {
+    return runAction({
+      async perform() {
+        if (openedSite) await editSite(account, openedSite.id, pickChangedFields(openedSite, values));
+        const createdId = openedSite ? null : await createSite(account, values);
+        allowLeave();
+        navigation.dispatch(
+          createdId ? StackActions.replace('SiteDetail', { siteId: createdId }) : StackActions.pop(),
+        );
+      },
+      successMessage: t('sites.editor.saved'),
+    });
   }
 
   return (
     <FormScreen
-      header={
-        <Header
-          title={t(site ? 'sites.edit' : 'sites.editor.newTitle')}
-          subtitle={site?.name}
-          onClose={() => navigation.goBack()}
-        />
-      }
+      header={<FormHeader title={t(site ? 'sites.edit' : 'sites.editor.newTitle')} subtitle={site?.name} />}
       footer={
         <Footer
           primary={

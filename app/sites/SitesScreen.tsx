@@ -23,7 +23,7 @@ import { spacing } from '@/constants/theme';
 import type { SiteOverview } from '@/domain/overview';
 import { filterSites, type ScaffoldMatch, searchScaffolds } from '@/domain/siteSearch';
 import { isStanding, sortSites } from '@/domain/siteSummary';
-import { useSites, useSnapshot } from '@/hooks/useSnapshot';
+import { useHasSynced, useSites } from '@/hooks/useSnapshot';
 import { joinDetails } from '@/utils/formatText';
 
 type Item = SiteOverview | ScaffoldMatch;
@@ -43,7 +43,7 @@ export function SitesScreen() {
   const sites = useSites();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const hasSynced = useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
+  const hasSynced = useHasSynced();
   const hasSites = sites.length > 0;
 
   const sections = useMemo((): CardSection<Item>[] => {

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '@/components/auth/EmailField';
 import { RoleField } from '@/components/auth/RoleField';
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { invitationFormSchema } from '@/domain/accountForms';
@@ -44,9 +44,7 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
 
   return (
     <FormScreen
-      header={
-        <Header title={t('team.invite.title')} subtitle={site.name} onClose={() => navigation.goBack()} />
-      }
+      header={<FormHeader title={t('team.invite.title')} subtitle={site.name} />}
       footer={
         <Footer
           primary={

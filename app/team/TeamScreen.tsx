@@ -24,7 +24,9 @@ import type { Site, SiteMember } from '@/types/records';
 /** The owner comes first, the others by name. */
 function sortMembers({ members, owner_id }: Site): SiteMember[] {
   const getRank = (member: SiteMember) => (member.user_id === owner_id ? 0 : 1);
-  return [...members].sort((a, b) => getRank(a) - getRank(b) || compareNames(a.name, b.name));
+  return [...members].sort(
+    (left, right) => getRank(left) - getRank(right) || compareNames(left.name, right.name),
+  );
 }
 
 export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Text } from '@/components/ui/Text';
 import { spacing, type Tone } from '@/constants/theme';
 import { addDays, listDates } from '@/domain/calendarDate';
@@ -55,11 +55,7 @@ export function DailyCheckCard({ overview, site }: DailyCheckCardProps) {
         />
       </View>
       {query.phase === 'failed' ? (
-        <Notice
-          tone="red"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('common.retry'), onPress: query.retry }}
-        />
+        <RetryNotice message={getErrorMessage(query.error)} onRetry={query.retry} />
       ) : (
         <WeekStrip
           dates={listDates(from, today)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
@@ -46,7 +46,7 @@ export function WeekStrip({ dates, days, onPress }: WeekStripProps) {
         );
       })}
       <View style={styles.chevron}>
-        <Icon name="chevron-forward" size={18} color="inputBorder" />
+        <Chevron />
       </View>
     </Touchable>
   );

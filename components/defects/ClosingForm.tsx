@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Header } from '@/components/ui/Header';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -61,13 +61,7 @@ export function ClosingForm({ defect, scaffoldLabel, storedDraft, isRestored }: 
 
   return (
     <FormScreen
-      header={
-        <Header
-          title={t('defects.closing.title')}
-          subtitle={scaffoldLabel}
-          onClose={() => navigation.goBack()}
-        />
-      }
+      header={<FormHeader title={t('defects.closing.title')} subtitle={scaffoldLabel} />}
       footer={
         <Footer
           primary={

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -29,7 +29,7 @@ export function DefectCard({ defect }: { defect: Stored<Defect> }) {
           )}
         </View>
       </View>
-      <Icon name="chevron-forward" size={18} color="inputBorder" />
+      <Chevron />
     </Card>
   );
 }

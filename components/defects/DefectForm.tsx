@@ -4,11 +4,11 @@ import { type FieldErrors, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
-import { Header } from '@/components/ui/Header';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Finding } from '@/domain/checklistDraft';
@@ -54,13 +54,12 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
     <FormScreen
       scrollRef={scrollRef}
       header={
-        <Header
+        <FormHeader
           title={t('defects.editor.title')}
           subtitle={joinDetails(
             scaffold.label,
             finding && t('defects.editor.question', { number: finding.questionNumber }),
           )}
-          onClose={() => navigation.goBack()}
         />
       }
       footer={
@@ -83,7 +82,7 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
         <OpenDefectPicker defects={openDefects} onSelect={(defectId) => void saveLink(defectId)} />
       )}
       <DefectFields form={form} finding={finding} />
-      {/* The error, the notice and the way out appear below the fold. */}
+      {/* The error, the notice and the block button appear below the viewport. */}
       <View onLayout={() => (offersBlock || picker.deniedSource) && scrollToPhotos()} style={styles.photos}>
         <PhotoField
           label={t('defects.photos.label')}

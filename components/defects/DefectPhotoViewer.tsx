@@ -16,7 +16,7 @@ import { formatDateTime } from '@/utils/formatDate';
 
 export function DefectPhotoViewer({ defect, initialPhotoId }: { defect: Defect; initialPhotoId: string }) {
   const { t } = useTranslation();
-  const [selection, setSelection] = useState({ photoId: initialPhotoId, showsOriginal: false });
+  const [selection, setSelection] = useState({ photoId: initialPhotoId, isOriginalShown: false });
   const photos = [...listPhotos(defect.photos, 'evidence'), ...listPhotos(defect.photos, 'proof')];
   const index = photos.findIndex(({ id }) => id === selection.photoId);
   const photo = photos[index];
@@ -31,7 +31,7 @@ export function DefectPhotoViewer({ defect, initialPhotoId }: { defect: Defect; 
   }
 
   const original = listPhotos(defect.photos, 'original').find(({ id }) => id === photo.original_photo_id);
-  const shownPhoto = selection.showsOriginal && original ? original : photo;
+  const shownPhoto = selection.isOriginalShown && original ? original : photo;
 
   function renderStepButton(step: -1 | 1) {
     const neighbor = photos[index + step];
@@ -41,7 +41,7 @@ export function DefectPhotoViewer({ defect, initialPhotoId }: { defect: Defect; 
         color="white"
         label={t(step < 0 ? 'defects.viewer.previous' : 'defects.viewer.next')}
         disabled={!neighbor}
-        onPress={() => neighbor && setSelection({ photoId: neighbor.id, showsOriginal: false })}
+        onPress={() => neighbor && setSelection({ photoId: neighbor.id, isOriginalShown: false })}
       />
     );
   }
@@ -55,9 +55,11 @@ export function DefectPhotoViewer({ defect, initialPhotoId }: { defect: Defect; 
           {original && (
             <Button
               variant="neutral"
-              icon={selection.showsOriginal ? 'pencil' : 'image-outline'}
-              label={t(selection.showsOriginal ? 'defects.viewer.showMarked' : 'defects.viewer.showOriginal')}
-              onPress={() => setSelection({ ...selection, showsOriginal: !selection.showsOriginal })}
+              icon={selection.isOriginalShown ? 'pencil' : 'image-outline'}
+              label={t(
+                selection.isOriginalShown ? 'defects.viewer.showMarked' : 'defects.viewer.showOriginal',
+              )}
+              onPress={() => setSelection({ ...selection, isOriginalShown: !selection.isOriginalShown })}
             />
           )}
           {photos.length > 1 && (

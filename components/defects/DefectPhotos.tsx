@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Appearance } from '@/constants/statusAppearance';
+import { type Appearance, UNSENT_APPEARANCE } from '@/constants/statusAppearance';
 import { radius, spacing } from '@/constants/theme';
 import { getUploadState, listPhotos, type UploadState } from '@/domain/defectPhotos';
 import { useSnapshot } from '@/hooks/useSnapshot';
@@ -17,9 +17,8 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import type { Defect, Photo } from '@/types/records';
 
 const UPLOAD_APPEARANCE: Record<UploadState, Appearance> = {
-  pending: { tone: 'accent', icon: 'cloud-upload-outline' },
+  ...UNSENT_APPEARANCE,
   uploaded: { tone: 'grey', icon: 'cloud-done-outline' },
-  failed: { tone: 'red', icon: 'alert-circle' },
   deleted: { tone: 'grey', icon: 'trash-outline' },
 };
 

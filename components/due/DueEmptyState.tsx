@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { useSites, useSnapshot } from '@/hooks/useSnapshot';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useHasSynced, useSites } from '@/hooks/useSnapshot';
+import { useHasSyncError } from '@/hooks/useSyncStatus';
 
 /** Says "All done" only when the phone has every record. */
 export function DueEmptyState() {
   const { t } = useTranslation();
   const sites = useSites();
-  const hasSynced = useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
-  const hasSyncFailed = useSyncStatus((status) => status.syncError !== null);
+  const hasSynced = useHasSynced();
+  const hasSyncError = useHasSyncError();
 
   if (!hasSynced || sites.some((site) => !site.isDownloaded)) {
-    if (!hasSyncFailed) return <LoadingState />;
+    if (!hasSyncError) return <LoadingState />;
     return (
       <EmptyState
         illustration="error"

@@ -5,11 +5,11 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import type { QueryState } from '@/hooks/useLocalQuery';
+import type { Query } from '@/hooks/useLocalQuery';
 
 type QueryScreenProps<Data> = {
   title: string;
-  query: QueryState<Data> & { retry(): void };
+  query: Query<Data>;
   children: (data: Data) => ReactNode;
 };
 

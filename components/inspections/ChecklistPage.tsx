@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormHeader } from '@/components/navigation/FormHeader';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { isOnlyNotApplicable } from '@/domain/inspectionRules';
@@ -24,7 +23,6 @@ type ChecklistPageProps = {
 
 export function ChecklistPage({ title, subtitle, checklist, action, children }: ChecklistPageProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { answers, questions } = checklist;
   const { scrollViewRef, contentRef } = checklist.scroll;
   const openCount = questions.length - answers.length;
@@ -55,10 +53,9 @@ export function ChecklistPage({ title, subtitle, checklist, action, children }: 
     <Screen
       scrollRef={scrollViewRef}
       header={
-        <Header
+        <FormHeader
           title={title}
           subtitle={subtitle}
-          onClose={() => navigation.goBack()}
           progress={{ value: answers.length, total: questions.length }}
         />
       }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DefectThumbnail } from '@/components/defects/DefectThumbnail';
+import { Chevron } from '@/components/ui/Chevron';
 import { FieldError } from '@/components/ui/FieldError';
-import { Icon } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -60,7 +60,7 @@ export function FindingRow({ link: { defect_id, event_id } }: { link: FindingLin
       >
         <DefectThumbnail defect={defect} size={LEADING_SIZE} />
         <FindingTexts title={defect.description} detail={detail} tone={tone} />
-        <Icon name="chevron-forward" size={18} color={tone} />
+        <Chevron color={tone} />
       </Touchable>
     );
   }

@@ -13,7 +13,7 @@ import type { IconName } from '@/types/icon';
 import type { Inspection, Stored } from '@/types/records';
 import { formatConfiguration } from '@/utils/formatScaffold';
 import { formatDate, formatDateTime } from '@/utils/formatDate';
-import { joinDetails } from '@/utils/formatText';
+import { formatCoordinates, joinDetails } from '@/utils/formatText';
 
 type Fact = { icon: IconName; label: string; value: string | null };
 
@@ -53,7 +53,7 @@ export function InspectionSummary({ inspection }: { inspection: Stored<Inspectio
     {
       icon: 'location-outline',
       label: t('inspections.detail.position'),
-      value: lat === null || lng === null ? null : `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+      value: lat === null || lng === null ? null : formatCoordinates(lat, lng),
     },
   ];
 

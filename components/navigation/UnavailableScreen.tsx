@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useSnapshot } from '@/hooks/useSnapshot';
+import { useHasSynced } from '@/hooks/useSnapshot';
 import { useIsOffline, useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { DetailHeader } from './DetailHeader';
@@ -15,7 +15,7 @@ export function UnavailableScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const hasSynced = useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
+  const hasSynced = useHasSynced();
   // A link can arrive before the pull that brings its site.
   const isDownloading = useSyncStatus(
     ({ downloadProgress, syncError }) => downloadProgress !== null || (!hasSynced && syncError === null),

@@ -10,7 +10,7 @@ import { brandColors, radius, spacing } from '@/constants/theme';
 import type { DraftPhoto } from '@/domain/defectForm';
 import type { PhotoPickerState } from '@/hooks/usePhotoPicker';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { confirm } from '@/stores/feedbackStore';
+import { showConfirmation } from '@/stores/feedbackStore';
 
 import { DraftPhotoTile } from './DraftPhotoTile';
 import { PhotoGrid } from './PhotoGrid';
@@ -37,7 +37,7 @@ export function PhotoField({ label, photos, maxCount, picker, error, onRemove, o
 
   // A camera photo exists nowhere else, and a glove easily hits the cross.
   async function confirmRemoval(photo: DraftPhoto): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('defects.photos.removeTitle'),
       confirmLabel: t('common.remove'),
       icon: 'trash-outline',

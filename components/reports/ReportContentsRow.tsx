@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import type { DateRange } from '@/domain/reportRange';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
@@ -25,13 +25,7 @@ export function ReportContentsRow({ siteId, range: { from, to } }: ReportContent
 
   if (query.phase === 'loading') return null;
   if (query.phase === 'failed') {
-    return (
-      <Notice
-        tone="red"
-        message={getErrorMessage(query.error)}
-        action={{ label: t('common.retry'), onPress: query.retry }}
-      />
-    );
+    return <RetryNotice message={getErrorMessage(query.error)} onRetry={query.retry} />;
   }
   const { qualified, daily } = query.data;
   const isEmpty = qualified + daily === 0;

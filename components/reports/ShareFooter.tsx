@@ -10,7 +10,7 @@ type ShareFooterProps = { document: PrintDocument; label: string; icon: IconName
 
 export function ShareFooter({ document, label, icon }: ShareFooterProps) {
   const { t } = useTranslation();
-  const { isPrinting, share } = useShareDocument();
+  const { isPrinting, shareDocument } = useShareDocument();
   return (
     <Footer
       primary={
@@ -18,7 +18,7 @@ export function ShareFooter({ document, label, icon }: ShareFooterProps) {
           icon={icon}
           label={isPrinting ? t('report.export.printing') : label}
           isBusy={isPrinting}
-          onPress={() => share(document)}
+          onPress={() => shareDocument(document)}
         />
       }
     />

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { ListGroup, ListGroupItem } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import type { ScaffoldFields } from '@/domain/overview';
@@ -33,13 +33,7 @@ export function HistoryList({ scaffold, isDownloaded, children }: HistoryListPro
 
   const emptyStates = {
     loading: <LoadingState />,
-    failed: (
-      <Notice
-        tone="red"
-        message={t('scaffolds.history.failed')}
-        action={{ label: t('common.retry'), onPress: retry }}
-      />
-    ),
+    failed: <RetryNotice message={t('scaffolds.history.failed')} onRetry={retry} />,
     loaded: (
       <ListGroup>
         <ListRow

@@ -16,7 +16,7 @@ const LANGUAGE_NAMES: Record<Language, string> = { de: 'Deutsch', en: 'English' 
 export function LanguageRow() {
   const { t } = useTranslation();
   const account = useAccount();
-  const showErrorAlert = useErrorAlert();
+  const showError = useErrorAlert();
   const query = useLocalQuery(loadLanguageChoice);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const choice = query.phase === 'loaded' ? query.data : null;
@@ -42,9 +42,7 @@ export function LanguageRow() {
           { value: 'en', label: LANGUAGE_NAMES.en },
         ]}
         value={choice}
-        onChange={(newChoice) =>
-          void saveLanguageChoice(account, newChoice).then(query.retry, showErrorAlert)
-        }
+        onChange={(newChoice) => void saveLanguageChoice(account, newChoice).then(query.retry, showError)}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

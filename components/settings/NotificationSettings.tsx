@@ -23,11 +23,11 @@ export function NotificationSettings() {
   const { t } = useTranslation();
   const account = useAccount();
   const profile = useProfile();
-  const showErrorAlert = useErrorAlert();
+  const showError = useErrorAlert();
   const isDenied = useNotificationStore((state) => state.permission === 'denied');
 
   function saveChanges(changes: Omit<ProfileEdit, 'client_id'>): void {
-    editProfile(account, changes).catch(showErrorAlert);
+    editProfile(account, changes).catch(showError);
   }
 
   return (

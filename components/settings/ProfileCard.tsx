@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/useSnapshot';
 import { joinDetails } from '@/utils/formatText';
@@ -22,7 +22,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }) {
           {joinDetails(t(`terms.role.${role}`), company)}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="inputBorder" />
+      <Chevron />
     </Card>
   );
 }

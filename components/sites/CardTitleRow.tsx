@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
@@ -22,7 +22,7 @@ export function CardTitleRow({ title, subtitle, leading }: CardTitleRowProps) {
           </Text>
         ) : null}
       </View>
-      <Icon name="chevron-forward" size={18} color="inputBorder" />
+      <Chevron />
     </View>
   );
 }

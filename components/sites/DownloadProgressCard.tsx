@@ -14,7 +14,7 @@ export function DownloadProgressCard() {
   return (
     <Card>
       <Text variant="label">{t('sites.download.progress', { percent })}</Text>
-      <ProgressBar value={percent} total={100} label={t('sites.download.loading')} showsCount={false} />
+      <ProgressBar value={percent} total={100} label={t('sites.download.loading')} isCountShown={false} />
     </Card>
   );
 }

@@ -11,11 +11,9 @@ import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { useServices } from '@/contexts/ServicesContext';
 import type { LocationResult } from '@/services/device/types';
 import type { Coordinates } from '@/types/records';
+import { formatCoordinates } from '@/utils/formatText';
 
 type LocationFieldProps = { value: Coordinates | null; onChange: (value: Coordinates | null) => void };
-
-/** Five decimals of a degree are about one metre. */
-const COORDINATE_DIGITS = 5;
 
 export function LocationField({ value, onChange }: LocationFieldProps) {
   const { t } = useTranslation();
@@ -34,7 +32,7 @@ export function LocationField({ value, onChange }: LocationFieldProps) {
         <ListGroup>
           <ListRow
             icon="navigate"
-            title={`${value.lat.toFixed(COORDINATE_DIGITS)}, ${value.lng.toFixed(COORDINATE_DIGITS)}`}
+            title={formatCoordinates(value.lat, value.lng)}
             action={
               <IconButton
                 icon="trash-outline"

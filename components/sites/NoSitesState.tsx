@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useAccount } from '@/contexts/AccountContext';
-import { useSnapshot } from '@/hooks/useSnapshot';
-import { useIsOffline, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useHasSynced } from '@/hooks/useSnapshot';
+import { useHasSyncError, useIsOffline } from '@/hooks/useSyncStatus';
 import { synchronizeNow } from '@/services/sync/syncLoop';
 
 /** "No sites yet" is only true once the server has answered. */
@@ -14,8 +14,8 @@ export function NoSitesState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const hasSynced = useSnapshot((snapshot) => snapshot.lastSyncedAt !== null);
-  const hasSyncError = useSyncStatus((status) => status.syncError !== null);
+  const hasSynced = useHasSynced();
+  const hasSyncError = useHasSyncError();
   const isOffline = useIsOffline();
   const openEditor = () => navigation.navigate('SiteEditor', {});
 

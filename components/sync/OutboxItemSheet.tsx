@@ -13,7 +13,7 @@ import { forbidsUse, listEntryIds, type OutboxItem } from '@/domain/outboxItems'
 import { useErrorAlert } from '@/hooks/useErrorMessage';
 import { discardOutboxItem } from '@/services/outboxService';
 import { getOwnPhotoPath } from '@/services/photoPaths';
-import { confirm, showToast } from '@/stores/feedbackStore';
+import { showConfirmation, showToast } from '@/stores/feedbackStore';
 
 import { ItemSectionList } from './ItemSectionList';
 import { formatSectionsAsText, listItemSections } from './outboxItemContent';
@@ -37,7 +37,7 @@ export function OutboxItemSheet({ item, onClose }: OutboxItemSheetProps) {
 
   async function discardItem(): Promise<void> {
     const isBlock = item.entries.some((entry) => entry.state === 'failed' && forbidsUse(entry.mutation));
-    const isConfirmed = await confirm({
+    const isConfirmed = await showConfirmation({
       title: t('sync.discardDialog.title'),
       message: t(isBlock ? 'sync.discardDialog.blockMessage' : 'sync.discardDialog.message'),
       icon: 'trash-outline',

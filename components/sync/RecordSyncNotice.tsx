@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
+import { UNSENT_APPEARANCE } from '@/constants/statusAppearance';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { formatErrorCode } from '@/utils/formatText';
 
@@ -27,5 +28,5 @@ export function RecordSyncNotice({ recordId }: { recordId: string }) {
     );
   }
   if (entries.length === 0) return null;
-  return <Notice icon="cloud-upload-outline" message={t('inspections.unsent')} />;
+  return <Notice icon={UNSENT_APPEARANCE.pending.icon} message={t('inspections.unsent')} />;
 }

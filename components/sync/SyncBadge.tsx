@@ -5,17 +5,18 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
+import { UNSENT_APPEARANCE } from '@/constants/statusAppearance';
 import { sizes } from '@/constants/theme';
 import { countOutboxItems } from '@/domain/mutations';
 import { useSnapshot } from '@/hooks/useSnapshot';
-import { useIsOffline, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useHasSyncError, useIsOffline } from '@/hooks/useSyncStatus';
 
 export function SyncBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useSnapshot(({ outbox }) => countOutboxItems(outbox));
   const hasFailedItem = useSnapshot(({ outbox }) => outbox.some((entry) => entry.state === 'failed'));
-  const hasSyncError = useSyncStatus((status) => status.syncError !== null);
+  const hasSyncError = useHasSyncError();
   const isDisconnected = useIsOffline() || hasSyncError;
 
   const unsentLabel = t(hasFailedItem ? 'sync.badge.failed' : 'sync.badge.pending', { count });
@@ -28,11 +29,7 @@ export function SyncBadge() {
       style={styles.button}
     >
       {count > 0 ? (
-        <Pill
-          label={String(count)}
-          tone={hasFailedItem ? 'red' : 'accent'}
-          icon={hasFailedItem ? 'alert-circle' : 'cloud-upload-outline'}
-        />
+        <Pill label={String(count)} {...UNSENT_APPEARANCE[hasFailedItem ? 'failed' : 'pending']} />
       ) : (
         <Icon
           name={isDisconnected ? 'cloud-offline-outline' : 'cloud-done-outline'}

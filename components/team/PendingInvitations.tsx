@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { RowSpinner } from '@/components/ui/RowSpinner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -21,11 +21,7 @@ export function PendingInvitations({ siteId }: { siteId: string }) {
     <>
       <SectionHeader title={t('team.invitations.title')} count={invitations.length || undefined} />
       {query.phase === 'failed' ? (
-        <Notice
-          tone="red"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('common.retry'), onPress: query.retry }}
-        />
+        <RetryNotice message={getErrorMessage(query.error)} onRetry={query.retry} />
       ) : (
         <ListGroup>
           {invitations.map((invitation) => (

@@ -17,7 +17,7 @@ function cancelDialog() {
   closeDialog(false);
 }
 
-/** Opened by `confirm` and `showAlert`. The buttons are stacked, since German labels are long. */
+/** Opened by `showConfirmation` and `showAlert`. The buttons are stacked, since German labels are long. */
 export function Dialog({ request }: DialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();

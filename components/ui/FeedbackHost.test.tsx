@@ -5,10 +5,10 @@ import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import '@/locales/i18n';
-import { confirm, showToast, useFeedbackStore } from '@/stores/feedbackStore';
+import { showConfirmation, showToast, useFeedbackStore } from '@/stores/feedbackStore';
 
 async function archiveSite() {
-  const isConfirmed = await confirm({ title: 'Archive this site?' });
+  const isConfirmed = await showConfirmation({ title: 'Archive this site?' });
   showToast(isConfirmed ? 'Archived' : 'Kept');
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { RowContent, rowStyles, type RowContentProps } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -42,7 +42,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {hasChevron ? <Icon name="chevron-forward" size={18} color="inputBorder" /> : trailing}
+      {hasChevron ? <Chevron /> : trailing}
     </>
   );
 

@@ -11,10 +11,10 @@ type ProgressBarProps = {
   /** The accessible name. */
   label: string;
   /** Shows "6 of 10" beside the bar. */
-  showsCount?: boolean;
+  isCountShown?: boolean;
 };
 
-export function ProgressBar({ value, total, label, showsCount = true }: ProgressBarProps) {
+export function ProgressBar({ value, total, label, isCountShown = true }: ProgressBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const percent = total > 0 ? Math.min(100, (value / total) * 100) : 0;
@@ -31,7 +31,7 @@ export function ProgressBar({ value, total, label, showsCount = true }: Progress
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${percent}%` }]} />
       </View>
-      {showsCount && (
+      {isCountShown && (
         <Text variant="captionBold" color="textSecondary">
           {t('common.progress', { value, total })}
         </Text>

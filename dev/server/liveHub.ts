@@ -16,7 +16,7 @@ interface LiveConnection {
 }
 
 /** Handlers run in a microtask: never inside the caller, as with a real socket, and also under fake timers. */
-function defer(callback: () => void): void {
+function deferCallback(callback: () => void): void {
   void Promise.resolve().then(callback);
 }
 
@@ -31,7 +31,7 @@ export class LiveHub {
   openSocket(handlers: LiveSocketHandlers): LiveSocket {
     const connection: LiveConnection = { handlers };
     this.connections.add(connection);
-    defer(() => this.connections.has(connection) && handlers.onOpen());
+    deferCallback(() => this.connections.has(connection) && handlers.onOpen());
     return {
       send: (data) => this.authenticate(connection, data),
       close: () => this.close(connection, NORMAL_CLOSE_CODE),
@@ -58,10 +58,10 @@ export class LiveHub {
   }
 
   private sendPull(connection: LiveConnection): void {
-    defer(() => this.connections.has(connection) && connection.handlers.onMessage(PULL_MESSAGE));
+    deferCallback(() => this.connections.has(connection) && connection.handlers.onMessage(PULL_MESSAGE));
   }
 
   private close(connection: LiveConnection, code: number): void {
-    if (this.connections.delete(connection)) defer(() => connection.handlers.onClose(code));
+    if (this.connections.delete(connection)) deferCallback(() => connection.handlers.onClose(code));
   }
 }

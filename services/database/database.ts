@@ -1,4 +1,5 @@
 import type { SqlConnection, SqlValue } from '@/services/device/types';
+import { createTaskQueue } from '@/utils/taskQueue';
 
 export interface Transaction {
   run(source: string, params?: SqlValue[]): Promise<void>;
@@ -16,7 +17,7 @@ export interface Database {
 
 /** All access goes through one queue: on a shared connection, one task's rollback would discard another's writes. */
 export function createDatabase(connection: SqlConnection): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   const transaction: Transaction = {
     run: async (source, params = []) => {
@@ -24,12 +25,6 @@ export function createDatabase(connection: SqlConnection): Database {
     },
     select: (source, params = []) => connection.getAllAsync(source, params),
   };
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
 
   async function runInTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,

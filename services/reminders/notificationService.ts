@@ -5,19 +5,20 @@ import type { Account } from '@/services/account';
 import { readValue, writeValue } from '@/services/database/keyValueTables';
 import type { Notifier } from '@/services/device/types';
 import type { Snapshot } from '@/services/overviewService';
+import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
 
 import { buildBlockContent } from './notificationContent';
 import { cancelReminders, scheduleReminders } from './reminderSchedule';
 
 const KNOWN_BLOCKS_KEY = 'known_block_ids';
 
-const queueTails = new WeakMap<Notifier, Promise<unknown>>();
+const queuesByNotifier = new WeakMap<Notifier, TaskQueue>();
 
 /** The screens, the background task and a sign-out must not interleave their changes. */
 function enqueueTask(notifier: Notifier, task: () => Promise<void>): Promise<void> {
-  const result = (queueTails.get(notifier) ?? Promise.resolve()).then(task);
-  queueTails.set(notifier, Promise.allSettled([result]));
-  return result;
+  const enqueue = queuesByNotifier.get(notifier) ?? createTaskQueue();
+  queuesByNotifier.set(notifier, enqueue);
+  return enqueue(task);
 }
 
 async function recordBlocks(

@@ -2,11 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { ScaffoldOverview } from '@/domain/overview';
 import type { DateRange } from '@/domain/reportRange';
-import { convertToKilogramsPerSquareMetre } from '@/domain/scaffoldClasses';
 import { findStopReason } from '@/domain/statusExplanation';
 import type { Inspection } from '@/types/records';
 import { formatDate, formatDateTime } from '@/utils/formatDate';
-import { formatDecimal } from '@/utils/formatText';
 
 export const EMPTY_VALUE = '–';
 
@@ -24,14 +22,6 @@ export function formatZonedDateTime(instant: string): string {
 
 export function formatRange({ from, to }: DateRange): string {
   return `${formatDate(from)} – ${formatDate(to)}`;
-}
-
-export function formatKilonewtons(t: TFunction, loadKnM2: number): string {
-  return `${formatDecimal(t, loadKnM2)} kN/m²`;
-}
-
-export function formatKilograms(loadKnM2: number): string {
-  return `${convertToKilogramsPerSquareMetre(loadKnM2)} kg/m²`;
 }
 
 export function formatInspector(

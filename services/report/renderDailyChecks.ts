@@ -1,7 +1,7 @@
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 
-import { toCalendarDate, toLocalDate } from '@/domain/calendarDate';
+import { getInstantDate, toLocalDate } from '@/domain/calendarDate';
 import { translateStoredQuestion } from '@/domain/checklists';
 import type { DailyEntry } from '@/domain/scaffoldReport';
 import type { AnswerValue, CalendarDate, Inspection, Stored } from '@/types/records';
@@ -59,7 +59,7 @@ function groupByWeek({ t }: ReportContext, entries: DailyEntry[]): Map<string, D
 
 /** A corrected clock or another time zone can put `instant` on another date than its row's. */
 function renderTimeCell(instant: string, date: CalendarDate): Html {
-  const time = toCalendarDate(new Date(instant)) === date ? formatTime(instant) : formatDateTime(instant);
+  const time = getInstantDate(instant) === date ? formatTime(instant) : formatDateTime(instant);
   return html`<td>${time} <span class="zone">${formatUtcOffset(instant)}</span></td>`;
 }
 

@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import { getMaxLoad } from '@/domain/scaffoldClasses';
 import { hasInspections, type OpeningRelease, type ScaffoldReport } from '@/domain/scaffoldReport';
 import { formatDate } from '@/utils/formatDate';
-import { formatConfiguration } from '@/utils/formatScaffold';
+import { formatConfiguration, formatKilograms, formatKilonewtons } from '@/utils/formatScaffold';
 import { joinDetails } from '@/utils/formatText';
 
-import { findConditions, formatInspector, formatKilograms, formatKilonewtons } from './formatRecord';
+import { findConditions, formatInspector } from './formatRecord';
 import { html, type Html, type HtmlValue, renderLines, truncateText } from './html';
 import { renderDailyChecks } from './renderDailyChecks';
 import { renderDefect, renderEventTables } from './renderFindings';

@@ -1,7 +1,6 @@
-import { toCalendarDate } from '@/domain/calendarDate';
 import { countDailyEntries, hasInspections, type ScaffoldReport } from '@/domain/scaffoldReport';
 import { isSyncStale } from '@/domain/statusExplanation';
-import { formatDate, formatWeekday } from '@/utils/formatDate';
+import { formatDate, formatInstantDate, formatWeekday } from '@/utils/formatDate';
 import { formatScaffoldPlacement } from '@/utils/formatScaffold';
 import { joinDetails } from '@/utils/formatText';
 
@@ -108,7 +107,7 @@ function renderOpenDefects({ t, references }: ReportContext, { scaffolds }: Site
             overview.scaffold.label,
             [truncateText(defect.description, MAX_DESCRIPTION_LENGTH), renderSyncMark(t, defect.sync_state)],
             renderDefectColor(t, defect),
-            formatDate(toCalendarDate(new Date(defect.created_at))),
+            formatInstantDate(defect.created_at),
             defect.due_on ? formatDate(defect.due_on) : EMPTY_VALUE,
           ]),
         ),

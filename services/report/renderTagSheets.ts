@@ -3,8 +3,9 @@ import type { TFunction } from 'i18next';
 import type { ScaffoldFields, ScaffoldOverview } from '@/domain/overview';
 import { getMaxLoad } from '@/domain/scaffoldClasses';
 import { formatDate } from '@/utils/formatDate';
+import { formatKilograms, formatKilonewtons } from '@/utils/formatScaffold';
 
-import { EMPTY_VALUE, findConditions, formatKilograms, formatKilonewtons } from './formatRecord';
+import { EMPTY_VALUE, findConditions } from './formatRecord';
 import { html, type Html, type HtmlValue, renderLines } from './html';
 import {
   renderErector,

@@ -1,4 +1,4 @@
-import { toCalendarDate } from '@/domain/calendarDate';
+import { getInstantDate } from '@/domain/calendarDate';
 import { buildSiteOverview } from '@/domain/overview';
 import type { DateRange } from '@/domain/reportRange';
 import { buildScaffoldReport, type ScaffoldReport } from '@/domain/scaffoldReport';
@@ -41,7 +41,7 @@ export async function findFirstRecordDate(account: Account, site: Site): Promise
   const [row] = await account.database.read((transaction) =>
     transaction.select<{ date: CalendarDate | null }>(FIRST_DATE, [site.id]),
   );
-  const createdOn = toCalendarDate(new Date(site.created_at));
+  const createdOn = getInstantDate(site.created_at);
   return row?.date && row.date < createdOn ? row.date : createdOn;
 }
 

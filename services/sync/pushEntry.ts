@@ -15,7 +15,7 @@ type RecordMutation = Exclude<Mutation, { kind: 'upload_photo' }>;
 type PhotoMutation = Extract<Mutation, { kind: 'upload_photo' }>;
 type RecordReply = Schemas['PushReceipt'] & (RecordTypes[RecordTable] | Schemas['EventReportReply']);
 
-/** What a definite answer makes of the entry. */
+/** The server's definite answer: a refusal, or the stored records. */
 type Outcome = { errorCode: string } | { records: RecordTypes[RecordTable][] };
 
 function getRoute({ kind, recordId }: RecordMutation): { method: 'post' | 'patch'; url: string } {

@@ -1,5 +1,5 @@
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
-import { deriveDailyResult, hasNoAnswer, isDeadlineInRange, isOnlyNotApplicable } from '@/domain/inspectionRules';
+import { deriveDailyResult, hasNegativeAnswer, isDeadlineInRange, isOnlyNotApplicable } from '@/domain/inspectionRules';
 import { MAX_DAILY_QUESTION_COUNT, MIN_DAILY_QUESTION_COUNT } from '@/domain/limits';
 import { buildInspection } from '@/domain/recordBuilders';
 import { isOpenRedDefect, isRelease } from '@/domain/scaffoldStatus';
@@ -24,7 +24,7 @@ function validateQualifiedInspection(inspection: NewInspection, now: Date): void
   requireValid(isRelease(result) || result === 'not_released', 'result', 'invalid');
   requireValid(Boolean(inspection.reason), 'reason', 'required');
   requireValid(Boolean(inspection.signature_name), 'signature_name', 'required');
-  if (result === 'released') requireValid(!hasNoAnswer(inspection.answers), 'result', 'invalid');
+  if (result === 'released') requireValid(!hasNegativeAnswer(inspection.answers), 'result', 'invalid');
   else requireValid(Boolean(inspection.remarks), 'remarks', 'required');
   if (!isRelease(result)) return requireValid(!next_deadline, 'next_deadline', 'invalid');
   requireValid(Boolean(next_deadline), 'next_deadline', 'required');
