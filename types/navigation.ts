@@ -5,7 +5,7 @@ import type { Finding } from '@/domain/checklistDraft';
 import type { DraftPhoto } from '@/domain/defectForm';
 import type { DateRange } from '@/domain/reportRange';
 
-import type { Language } from './records';
+import type { Language, Role } from './records';
 
 export type TabParamList = {
   Sites: undefined;
@@ -64,7 +64,7 @@ export type RootStackParamList = {
 
   // Team and settings
   Team: { siteId: string };
-  InviteMember: { siteId: string };
+  InviteMember: { siteId: string; role?: Role };
   JoinSite: { code?: string } | undefined;
   ProfileEditor: undefined;
   PasswordEditor: undefined;

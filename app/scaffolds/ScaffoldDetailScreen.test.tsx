@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { checkScaffold, reportDefect } from '@/dev/testing/accountActions';
+import { addScaffold, checkScaffold, reportDefect } from '@/dev/testing/accountActions';
 import { pressControl } from '@/dev/testing/formActions';
 import { createTestDevice, renderApp } from '@/dev/testing/renderApp';
 import {
@@ -10,6 +10,7 @@ import {
   pressMenuAction,
 } from '@/dev/testing/siteScreens';
 import { buildScaffoldLink } from '@/domain/appLinks';
+import { synchronizeNow } from '@/services/sync/syncLoop';
 
 test('a qualified person can start both kinds of inspection', async () => {
   await openScaffoldDetail(await createReleasedDevice());
@@ -36,6 +37,25 @@ test('a blocked scaffold lists the steps to a new release', async () => {
 
   expect(screen.getByText('Fix and close the red defect')).toBeOnTheScreen();
   expect(screen.getByText('New qualified inspection')).toBeOnTheScreen();
+});
+
+test('a blocked scaffold names the qualified person to a foreman', async () => {
+  const owner = await createReleasedDevice();
+  await reportDefect(owner.account, owner.scaffoldId);
+  await synchronizeNow(owner.account);
+
+  await openScaffoldDetail(await createForemanDevice(owner));
+
+  expect(screen.getByText('Qualified on this site: Jana Krüger')).toBeOnTheScreen();
+});
+
+test('an owner without a qualified person is led to inviting one', async () => {
+  const phone = await createTestDevice('foreman');
+  await openScaffoldDetail({ ...phone, ...(await addScaffold(phone.account)) });
+
+  await pressControl('Invite a qualified person');
+
+  expect(await screen.findByRole('radio', { name: 'Qualified person' })).toBeChecked();
 });
 
 test('a blocked scaffold offers to call the erector', async () => {

@@ -30,7 +30,7 @@ export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
     >
       <HistoryList scaffold={overview.scaffold} isDownloaded={isDownloaded}>
         <StatusBanner overview={overview} />
-        <NextStepsCard overview={overview} />
+        <NextStepsCard overview={overview} site={site} />
         {isUsable && dailyCheckCard}
         <OpenDefectsSection overview={overview} isReadOnly={isReadOnly} />
         {!isUsable && dailyCheckCard}

@@ -23,11 +23,11 @@ import type { ScreenProps } from '@/types/navigation';
 export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMember'>) {
   const { t } = useTranslation();
   const account = useAccount();
-  const { siteId } = route.params;
+  const { siteId, role = 'foreman' } = route.params;
   const site = useSite(siteId)?.site;
   const form = useForm({
     resolver: zodResolver(invitationFormSchema),
-    defaultValues: { email: '', role: 'foreman' as const },
+    defaultValues: { email: '', role },
   });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
   const { submit, isSubmitting, formError } = useFormSubmit(

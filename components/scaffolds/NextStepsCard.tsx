@@ -7,10 +7,12 @@ import { radius, spacing } from '@/constants/theme';
 import type { ScaffoldOverview } from '@/domain/overview';
 import { listNextSteps } from '@/domain/statusExplanation';
 import { useTheme } from '@/hooks/useTheme';
+import type { Site } from '@/types/records';
 
 import { CallErectorButton } from './CallErectorButton';
+import { InspectorNotice } from './InspectorNotice';
 
-export function NextStepsCard({ overview }: { overview: ScaffoldOverview }) {
+export function NextStepsCard({ overview, site }: { overview: ScaffoldOverview; site: Site }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const steps = listNextSteps(overview);
@@ -34,6 +36,7 @@ export function NextStepsCard({ overview }: { overview: ScaffoldOverview }) {
           </View>
         );
       })}
+      <InspectorNotice site={site} />
       <CallErectorButton scaffold={overview.scaffold} />
     </Card>
   );

@@ -43,7 +43,7 @@ export function Notice({
         ) : null}
         {action && (
           <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="label" color={tone}>
+            <Text variant="label" color={tone} style={styles.actionLabel}>
               {action.label}
             </Text>
             <Icon name="arrow-forward" size={16} color={tone} />
@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.md,
   },
+  actionLabel: { flexShrink: 1 },
 });

@@ -58,6 +58,14 @@ export const scaffolds: typeof english = {
     firstInspection: 'Prüfung durch eine befähigte Person',
     newInspection: 'Erneute Prüfung durch eine befähigte Person',
   },
+  inspector: {
+    names: 'Auf dieser Baustelle zur Prüfung befähigt: {{names}}',
+    missing:
+      'Diese Baustelle hat noch keine befähigte Person. Sind Sie selbst eine, ändern Sie Ihre Rolle unter „Team“.',
+    invite: 'Befähigte Person einladen',
+    askToInvite:
+      'Diese Baustelle hat noch keine befähigte Person. Bitten Sie die Bauleitung, eine einzuladen.',
+  },
   defects: {
     title: 'Offene Mängel',
     report: 'Mangel melden',

@@ -55,6 +55,12 @@ export const scaffolds = {
     firstInspection: 'Inspection by a qualified person',
     newInspection: 'New qualified inspection',
   },
+  inspector: {
+    names: 'Qualified on this site: {{names}}',
+    missing: 'This site has no qualified person yet. If you are one, change your role under “Team”.',
+    invite: 'Invite a qualified person',
+    askToInvite: 'This site has no qualified person yet. Ask its owner or site manager to invite one.',
+  },
   defects: {
     title: 'Open defects',
     report: 'Report defect',
