@@ -52,6 +52,20 @@ test('saves a conditional release with its deadline, conditions and signature', 
   });
 });
 
+test('saves the reason that the inspector chose', async () => {
+  await openInspection();
+  await pressControl(/^Reason for the inspection/);
+  await pressControl('After modification', 'radio');
+  await answerRestAndContinue();
+
+  await pressControl('Released', 'radio');
+  await fillFields(SIGNATURE);
+  await pressControl('Sign and release');
+
+  await screen.findByText('Inspection saved. The scaffold is released.');
+  expect(await getLatestInspection()).toMatchObject({ reason: 'after_modification' });
+});
+
 test('needs a new tick for an event that arrives after the result was chosen', async () => {
   await openResultStep();
   await pressControl('Released', 'radio');

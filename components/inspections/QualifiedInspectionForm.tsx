@@ -11,6 +11,7 @@ import {
   createQualifiedDraft,
   type QualifiedDraft,
   resumeQualifiedDraft,
+  suggestReason,
 } from '@/domain/qualifiedInspection';
 import { isRelease } from '@/domain/scaffoldStatus';
 import { useChecklist } from '@/hooks/useChecklist';
@@ -27,6 +28,7 @@ import { formatDate } from '@/utils/formatDate';
 import { ChecklistPage } from './ChecklistPage';
 import { ConfigurationNotice } from './ConfigurationNotice';
 import { QuestionList } from './QuestionList';
+import { ReasonField } from './ReasonField';
 import { ResultStep } from './ResultStep';
 import { SectionBar } from './SectionBar';
 
@@ -59,7 +61,7 @@ export function QualifiedInspectionForm({ overview, storedDraft }: QualifiedInsp
     const { snapshot } = snapshotStore.getState();
     const isReleased = snapshot && findScaffold(snapshot, scaffold.id)?.overview.status === 'released';
     if (isReleased) showToast(t('inspections.qualified.savedReleased'));
-    else showToast(t('inspections.qualified.savedUnusable'), isRelease(result) ? 'error' : 'info');
+    else showToast(t('inspections.qualified.savedUnusable'), isRelease(result) ? 'error' : 'block');
   }
 
   async function saveInspection(decision: Decision): Promise<void> {
@@ -118,6 +120,10 @@ export function QualifiedInspectionForm({ overview, storedDraft }: QualifiedInsp
       {hasOpenRedDefect(overview) && (
         <Notice tone="red" message={t('inspections.restriction.open_red_defect')} />
       )}
+      <ReasonField
+        value={draft.resultValues.reason ?? suggestReason(overview)}
+        onChange={(reason) => void checklist.updateDraft({ resultValues: { ...draft.resultValues, reason } })}
+      />
       {sections.map((section) => (
         <Fragment key={section.key}>
           <SectionBar

@@ -9,9 +9,8 @@ import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
-import { SelectField } from '@/components/ui/SelectField';
 import type { ScaffoldOverview } from '@/domain/overview';
-import { INSPECTION_REASONS, type QualifiedDraft, type ResultValues } from '@/domain/qualifiedInspection';
+import type { QualifiedDraft, ResultValues } from '@/domain/qualifiedInspection';
 import type { Checklist } from '@/hooks/useChecklist';
 import { type Decision, useResultForm } from '@/hooks/useResultForm';
 import { formatDateTime } from '@/utils/formatDate';
@@ -58,7 +57,7 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
       header={
         <Header
           title={t('terms.inspectionKind.qualified')}
-          subtitle={joinDetails(overview.scaffold.label, t('inspections.qualified.result'))}
+          subtitle={joinDetails(overview.scaffold.label, t(`terms.reason.${reason}`))}
           onBack={() => navigation.goBack()}
           progress={{ value: answers.length, total: answers.length }}
         />
@@ -128,13 +127,6 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
           )}
         />
       )}
-      <SelectField
-        label={t('inspections.qualified.reason')}
-        icon="flag-outline"
-        options={INSPECTION_REASONS.map((value) => ({ value, label: t(`terms.reason.${value}`) }))}
-        value={reason}
-        onChange={(value) => form.setValue('reason', value)}
-      />
       <FormTextField
         control={control}
         name="remarks"
