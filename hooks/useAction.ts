@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type ConfirmOptions, showConfirmation, showToast } from '@/stores/feedbackStore';
+import { type ConfirmOptions, showConfirmation, showToast, type ToastRequest } from '@/stores/feedbackStore';
 
 import { useErrorAlert } from './useErrorMessage';
 
@@ -8,6 +8,7 @@ export interface UserAction {
   confirmation?: ConfirmOptions;
   perform(): Promise<unknown>;
   successMessage: string;
+  toastKind?: ToastRequest['kind'];
 }
 
 /** `runAction` asks, performs, and reports the outcome in a toast or a dialog. It resolves to whether `perform` succeeded. */
@@ -15,12 +16,17 @@ export function useAction(): { isRunning: boolean; runAction(action: UserAction)
   const showError = useErrorAlert();
   const [isRunning, setIsRunning] = useState(false);
 
-  async function runAction({ confirmation, perform, successMessage }: UserAction): Promise<boolean> {
+  async function runAction({
+    confirmation,
+    perform,
+    successMessage,
+    toastKind,
+  }: UserAction): Promise<boolean> {
     if (confirmation && !(await showConfirmation(confirmation))) return false;
     setIsRunning(true);
     try {
       await perform();
-      showToast(successMessage);
+      showToast(successMessage, toastKind);
       return true;
     } catch (error) {
       showError(error);

@@ -69,7 +69,7 @@ export function useDefectForm(siteId: string, storedDraft: DefectValues | null) 
 
   async function saveAndLeave(save: () => Promise<void>, message: string, isBlock: boolean): Promise<void> {
     if (!(await writer.submit(save))) return;
-    showToast(message, isBlock ? 'error' : 'success');
+    showToast(message, isBlock ? 'block' : 'success');
     allowLeave();
     navigation.goBack();
   }

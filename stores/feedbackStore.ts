@@ -27,7 +27,8 @@ export interface DialogRequest extends ConfirmOptions {
 
 export interface ToastRequest {
   message: string;
-  kind: 'success' | 'error' | 'info';
+  /** `block` confirms a save after which a scaffold must not be used. */
+  kind: 'success' | 'block' | 'error' | 'info';
 }
 
 interface FeedbackState {
@@ -61,7 +62,7 @@ export function closeDialog(isConfirmed: boolean): void {
   useFeedbackStore.setState({ dialog: null });
 }
 
-/** Replaces the current toast. `success` and `error` also play their haptic. */
+/** Replaces the current toast. Each kind but `info` also plays a haptic. */
 export function showToast(message: string, kind: ToastRequest['kind'] = 'success'): void {
   useFeedbackStore.setState({ toast: { message, kind } });
 }

@@ -78,6 +78,7 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
       },
       perform: () => reportEvent(account, { siteId: site.id, ...values }),
       successMessage: t('events.saved', { count }),
+      toastKind: 'block',
     });
     if (!isSaved) return;
     allowLeave();

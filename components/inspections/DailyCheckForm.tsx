@@ -65,7 +65,7 @@ export function DailyCheckForm({ target, storedDraft, today, roundScaffoldIds }:
     };
     if (!(await writer.submit(() => saveDailyCheck(account, input, draftKey)))) return;
     if (isUsable) showToast(t('inspections.daily.saved', { label: scaffold.label }));
-    else showToast(t('inspections.daily.savedUnusable', { label: scaffold.label }), 'error');
+    else showToast(t('inspections.daily.savedUnusable', { label: scaffold.label }), 'block');
     continueRound();
   }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Toast } from '@/components/ui/Toast';
-import { closeDialog, useFeedbackStore } from '@/stores/feedbackStore';
+import { closeDialog, hideToast, useFeedbackStore } from '@/stores/feedbackStore';
 
 type FeedbackHostProps = {
   /** The navigator. It is hidden from screen readers while a sheet or dialog is open. */
@@ -18,8 +18,15 @@ export function FeedbackHost({ children }: FeedbackHostProps) {
   const { sheet, dialog, toast } = useFeedbackStore();
   // A question must not outlive its session, which a 401 can end at any time.
   useEffect(() => () => closeDialog(false), []);
+
+  /** The next touch dismisses a toast, which would otherwise cover the next screen. Returning false passes the touch on. */
+  function dismissToast(): boolean {
+    if (toast && toast.kind !== 'error') hideToast();
+    return false;
+  }
+
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onStartShouldSetResponderCapture={dismissToast}>
       <View collapsable={false} aria-hidden={sheet !== null || dialog !== null} style={styles.fill}>
         {children}
       </View>

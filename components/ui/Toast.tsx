@@ -14,6 +14,7 @@ type ToastProps = { request: ToastRequest };
 
 const KINDS = {
   success: { icon: 'checkmark', tone: 'green', durationMs: 3500 },
+  block: { icon: 'hand-left', tone: 'red', durationMs: 7000 },
   info: { icon: 'information', tone: 'grey', durationMs: 5000 },
   error: { icon: 'alert', tone: 'red', durationMs: 7000 },
 } as const;
@@ -28,7 +29,7 @@ export function Toast({ request }: ToastProps) {
 
   useEffect(() => {
     if (request.kind === 'success') playSuccessHaptic();
-    if (request.kind === 'error') playErrorHaptic();
+    if (request.kind === 'error' || request.kind === 'block') playErrorHaptic();
     AccessibilityInfo.announceForAccessibility(request.message);
     const timeoutId = setTimeout(hideToast, durationMs);
     return () => clearTimeout(timeoutId);
