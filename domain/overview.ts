@@ -2,6 +2,7 @@ import type {
   CalendarDate,
   Defect,
   Inspection,
+  NewInspection,
   Scaffold,
   ScaffoldEvent,
   Site,
@@ -23,13 +24,16 @@ import { isWorkingDay } from './workingDays';
 
 export type InspectionHeader = Omit<Inspection, 'answers'>;
 
+/** The latest qualified inspection that the author knew. Only an unsent inspection has it. */
+export type Predecessor = Pick<NewInspection, 'previous_inspection_id'>;
+
 /** Omits the server's derived fields, which know nothing of this phone's unsent records. */
 export type ScaffoldFields = Omit<Scaffold, 'state' | 'valid_until'>;
 
 export interface ScaffoldRecords {
   scaffold: Stored<ScaffoldFields>;
   /** At least the latest synced qualified inspection and all unsent ones. */
-  inspections: Stored<InspectionHeader>[];
+  inspections: Stored<InspectionHeader & Predecessor>[];
   /** At least the open and the red defects. */
   defects: Stored<Defect>[];
   /** At least the blocking events. */
@@ -74,16 +78,19 @@ export interface SiteOverview {
 const COLOR_RANK = { red: 0, yellow: 1, green: 2 };
 
 /**
- * A failed release does not count. An unsent "not released" outranks every synced inspection,
- * because its `performed_at` has not been corrected for the device's clock yet.
+ * A failed release does not count. An unsent `performed_at` is not corrected for the device's clock yet, so an unsent
+ * "not released" outranks every synced inspection, and an unsent release only a "not released" that its author knew.
  */
-function findInspectionInForce(inspections: Stored<InspectionHeader>[]): Stored<InspectionHeader> | null {
+function findInspectionInForce(inspections: ScaffoldRecords['inspections']): Stored<InspectionHeader> | null {
   const failedRefusal = findDecidingInspection(
     inspections.filter((row) => row.sync_state === 'failed' && !isRelease(row.result)),
   );
   if (failedRefusal) return failedRefusal;
   const latestPending = findDecidingInspection(inspections.filter((row) => row.sync_state === 'pending'));
   if (latestPending && !isRelease(latestPending.result)) return latestPending;
+  const latestSynced = findDecidingInspection(inspections.filter((row) => row.sync_state === 'synced'));
+  const isSuperseded = inspections.some((row) => row.previous_inspection_id === latestSynced?.id);
+  if (latestSynced && !isRelease(latestSynced.result) && !isSuperseded) return latestSynced;
   return findDecidingInspection(inspections.filter((row) => row.sync_state !== 'failed'));
 }
 

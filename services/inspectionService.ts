@@ -1,5 +1,6 @@
 import { deriveDailyResult } from '@/domain/inspectionRules';
 import type { ScaffoldFields } from '@/domain/overview';
+import { pickChangedFields } from '@/domain/recordBuilders';
 import { getConfiguration } from '@/domain/scaffoldStatus';
 import type {
   Answer,
@@ -46,6 +47,22 @@ type KindFields = Omit<
   'client_id' | 'scaffold_id' | 'scaffold_label' | 'configuration' | 'answers' | 'performed_on'
 >;
 
+/** A link can open a checklist above itself. Both forms then have one draft's id, and each save must be stored. */
+async function isIdTaken(transaction: Transaction, body: NewInspection): Promise<boolean> {
+  const stored = await findRecord(transaction, 'inspections', body.client_id);
+  if (!stored) return false;
+  const {
+    performed_on,
+    answers,
+    result,
+    remarks = null,
+    next_deadline = null,
+    acknowledged_block_ids = [],
+  } = body;
+  const outcome = { performed_on, answers, result, remarks, next_deadline, acknowledged_block_ids };
+  return Object.keys(pickChangedFields(stored, outcome)).length > 0;
+}
+
 function saveInspection(
   account: Account,
   input: InspectionInput,
@@ -66,7 +83,8 @@ function saveInspection(
         ...input.coordinates,
         ...(await buildKindFields(transaction)),
       };
-      return [{ kind: 'create_inspection', siteId: input.scaffold.site_id, recordId: input.id, body }];
+      if (await isIdTaken(transaction, body)) body.client_id = account.services.createUuid();
+      return [{ kind: 'create_inspection', siteId: input.scaffold.site_id, recordId: body.client_id, body }];
     },
     { draftKey },
   );
@@ -104,7 +122,6 @@ export function saveQualifiedInspection(
     // A defect is open again when its closing was refused or discarded, and the server would answer 409.
     for (const defect of openDefects) blockIds.delete(defect.id);
 
-    const earliestTimeMs = previous ? Date.parse(previous.performed_at) + 1 : 0;
     return {
       kind: 'qualified',
       result: input.result,
@@ -113,7 +130,8 @@ export function saveQualifiedInspection(
       signature_name: input.signatureName,
       acknowledged_block_ids: [...blockIds],
       previous_inspection_id: previous?.id,
-      performed_at: new Date(Math.max(account.services.clock.now().getTime(), earliestTimeMs)).toISOString(),
+      // The server shifts this by the device's clock offset, so it must not be derived from `previous`.
+      performed_at: getCurrentInstant(account),
     };
   });
 }

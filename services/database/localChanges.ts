@@ -1,5 +1,6 @@
 import type { Mutation, OutboxEntry } from '@/domain/mutations';
 import { findIdsBlockedByFailure } from '@/domain/outboxDependencies';
+import type { Predecessor } from '@/domain/overview';
 import {
   applyClosing,
   applyEdit,
@@ -10,7 +11,7 @@ import {
   buildScaffold,
   buildSite,
 } from '@/domain/recordBuilders';
-import type { SyncState } from '@/types/records';
+import type { Inspection, SyncState } from '@/types/records';
 
 import type { Transaction } from './database';
 import { listUnsentEntries, markEntryFailed, markEntryPending } from './outboxTable';
@@ -45,6 +46,18 @@ export function listRecordIds(mutation: Mutation): string[] {
   return mutation.kind === 'report_event'
     ? mutation.body.targets.map((target) => target.client_id)
     : [mutation.recordId];
+}
+
+/** As on the server, an inspection is later than the one that its author knew, whatever the device's clock says. */
+async function orderAfterPrevious(
+  transaction: Transaction,
+  inspection: Inspection,
+  previousId: string | undefined,
+): Promise<Inspection & Predecessor> {
+  const previous = previousId && (await findRecord(transaction, 'inspections', previousId));
+  if (!previous) return inspection;
+  const timeMs = Math.max(Date.parse(inspection.performed_at), Date.parse(previous.performed_at) + 1);
+  return { ...inspection, performed_at: new Date(timeMs).toISOString(), previous_inspection_id: previousId };
 }
 
 /** A failed creation stays visible, marked as failed. A failed change, such as a closing, has no effect. */
@@ -85,7 +98,14 @@ async function applyEntry(
     case 'dismantle_scaffold':
       return changeRecord('scaffolds', (scaffold) => applyEdit(scaffold, mutation.body));
     case 'create_inspection':
-      return createRecord('inspections', buildInspection(mutation.body, mutation.siteId, author, createdAt));
+      return createRecord(
+        'inspections',
+        await orderAfterPrevious(
+          transaction,
+          buildInspection(mutation.body, mutation.siteId, author, createdAt),
+          mutation.body.previous_inspection_id,
+        ),
+      );
     case 'create_defect':
       return createRecord('defects', buildDefect(mutation.body, mutation.siteId, author, createdAt));
     case 'close_defect':
