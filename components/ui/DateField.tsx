@@ -27,6 +27,7 @@ export function DateField({
   const { t, i18n } = useTranslation();
   const { views, clock } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const isSuggested = value === null || (minimumDate !== undefined && value < minimumDate);
 
   return (
     <Field {...fieldProps}>
@@ -42,7 +43,8 @@ export function DateField({
       />
       {isOpen && (
         <views.DatePicker
-          value={value || (minimumDate ?? toCalendarDate(clock.now()))}
+          value={isSuggested ? (minimumDate ?? toCalendarDate(clock.now())) : value}
+          isSuggested={isSuggested}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           locale={i18n.language === 'de' ? 'de-DE' : 'en-GB'}

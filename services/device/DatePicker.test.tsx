@@ -13,8 +13,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
 const isAndroid = Platform.OS === 'android';
 
-function renderPicker() {
+function renderPicker(isSuggested = false) {
   const props = {
+    isSuggested,
     value: '2027-03-01',
     maximumDate: '2027-09-01',
     locale: 'de-DE',
@@ -51,6 +52,12 @@ test("closes Android's dialog after a choice, and keeps the iOS calendar open", 
   nativeProps?.onValueChange?.(CHANGE_EVENT, new Date(2027, 2, 8));
 
   expect(props.onClose).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+});
+
+test("chooses a suggested day when the iOS calendar opens, and waits for Android's OK", () => {
+  const { props } = renderPicker(true);
+
+  expect(props.onChange.mock.calls).toEqual(isAndroid ? [] : [['2027-03-01']]);
 });
 
 if (isAndroid) {

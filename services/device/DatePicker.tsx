@@ -40,6 +40,12 @@ function AndroidDateDialog(props: DatePickerProps) {
 }
 
 function IosInlineCalendar(props: DatePickerProps) {
+  // The calendar always shows a selected day and reports no tap on that day, so opening it chooses the suggestion.
+  const acceptSuggestion = useEffectEvent(() => props.onChange(props.value));
+  useEffect(() => {
+    if (props.isSuggested) acceptSuggestion();
+  }, [props.isSuggested]);
+
   return (
     <DateTimePicker
       {...toPickerProps(props)}

@@ -148,6 +148,8 @@ export interface Clock {
 
 export interface DatePickerProps {
   value: CalendarDate;
+  /** True when `value` is not the form's value, since that is empty or before `minimumDate`. */
+  isSuggested?: boolean;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
   /** A BCP 47 tag. */
