@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Animated, BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { useEnterAnimation } from '@/hooks/useEnterAnimation';
@@ -18,14 +18,16 @@ export function Overlay({ onDismiss, children }: OverlayProps) {
     Keyboard.dismiss();
   }, []);
 
+  // The latest listener gets the press, so subscribing again would put a sheet ahead of the dialog above it.
+  const dismissOverlay = useEffectEvent(onDismiss);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      dismissOverlay();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <View style={styles.overlay} onAccessibilityEscape={onDismiss}>
