@@ -20,7 +20,6 @@ import { SignedInApp } from './SignedInApp';
 function SessionSwitch() {
   const services = useServices();
   const session = useSessionStore();
-  useIncomingLinks();
 
   useEffect(() => {
     void loadStoredSession(services);
@@ -45,6 +44,9 @@ function SessionSwitch() {
 }
 
 export function App({ services }: { services: DeviceServices }) {
+  // Outside the error boundary, so that "Retry" does not open the start-up link's screen again.
+  useIncomingLinks(services.links);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import { useServices } from '@/contexts/ServicesContext';
 import { type AppLink, parseAppLink } from '@/domain/appLinks';
+import type { LinkSource } from '@/services/device/types';
 import { logError } from '@/utils/logError';
 
 /** A link waits here until a navigator can open it, which may be after a sign-in. */
@@ -17,8 +17,7 @@ function receiveUrl(url: string | null): void {
   if (link) usePendingLinkStore.setState({ link });
 }
 
-export function useIncomingLinks(): void {
-  const { links } = useServices();
+export function useIncomingLinks(links: LinkSource): void {
   useEffect(() => {
     links.getInitialUrl().then(receiveUrl).catch(logError);
     return links.subscribe(receiveUrl);
