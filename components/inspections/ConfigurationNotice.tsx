@@ -11,19 +11,17 @@ type ConfigurationNoticeProps = {
   onAccept: (configuration: Configuration) => void;
 };
 
-/** Names the configuration under inspection, and asks before an edit by someone else replaces it. */
+/** Asks before an edit by someone else replaces the configuration under inspection. */
 export function ConfigurationNotice({ inspected, current, onAccept }: ConfigurationNoticeProps) {
   const { t } = useTranslation();
-  const inspectedText = formatConfiguration(t, inspected);
-  if (isSameConfiguration(inspected, current))
-    return <Notice icon="layers-outline" message={inspectedText} />;
+  if (isSameConfiguration(inspected, current)) return null;
   return (
     <Notice
       tone="yellow"
       icon="construct-outline"
       title={t('inspections.configurationChanged.title')}
       message={t('inspections.configurationChanged.message', {
-        inspected: inspectedText,
+        inspected: formatConfiguration(t, inspected),
         current: formatConfiguration(t, current),
       })}
       action={{

@@ -24,6 +24,7 @@ import { saveQualifiedInspection } from '@/services/inspectionService';
 import { showToast } from '@/stores/feedbackStore';
 import { findScaffold } from '@/stores/snapshotStore';
 import { formatDate } from '@/utils/formatDate';
+import { formatConfiguration } from '@/utils/formatScaffold';
 
 import { ChecklistPage } from './ChecklistPage';
 import { ConfigurationNotice } from './ConfigurationNotice';
@@ -120,6 +121,7 @@ export function QualifiedInspectionForm({ overview, storedDraft }: QualifiedInsp
       {hasOpenRedDefect(overview) && (
         <Notice tone="red" message={t('inspections.restriction.open_red_defect')} />
       )}
+      <Notice icon="layers-outline" message={formatConfiguration(t, draft.configuration)} />
       <ReasonField
         value={draft.resultValues.reason ?? suggestReason(overview)}
         onChange={(reason) => void checklist.updateDraft({ resultValues: { ...draft.resultValues, reason } })}
