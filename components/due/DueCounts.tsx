@@ -18,7 +18,15 @@ export function DueCounts({ itemsByPeriod }: { itemsByPeriod: Record<DuePeriod, 
         const itemCount = itemsByPeriod[period].length;
         const tone = itemCount === 0 ? 'grey' : TONES[period];
         return (
-          <View key={period} accessible style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
+          <View
+            key={period}
+            accessible
+            style={[
+              styles.tile,
+              period === 'upcoming' && styles.upcomingTile,
+              { backgroundColor: tones[tone].tint },
+            ]}
+          >
             <Text variant="pageTitle" color={tone}>
               {itemCount}
             </Text>
@@ -36,10 +44,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: '27%',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radius.card,
   },
+  // The other labels are single words, which shrinking would break.
+  upcomingTile: { flexShrink: 1 },
 });

@@ -11,8 +11,8 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { buildHeadline, listBannerNotes } from './bannerContent';
 
 const DISC_SIZE = 56;
-/** Keeps "Freigegeben" on one line beside the disc. */
-const MAX_TITLE_FONT_SCALE = 1.3;
+/** Keeps "bis 14.01.2027" on one line beside the disc. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 export function StatusBanner({ overview }: { overview: ScaffoldOverview }) {
   const { t } = useTranslation();

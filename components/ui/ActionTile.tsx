@@ -10,7 +10,7 @@ import { spacing } from '@/constants/theme';
 type ActionTileProps = { icon: IconName; label: string; onPress: () => void };
 
 /** Grows with the text size, so that tiles wrap before a long word breaks. */
-const MIN_TILE_WIDTH = 96;
+const MIN_TILE_WIDTH = 78;
 
 export function ActionTileRow({ children }: { children: ReactNode }) {
   return <View style={styles.row}>{children}</View>;

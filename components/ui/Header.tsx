@@ -22,7 +22,8 @@ export type HeaderProps = {
   progress?: { value: number; total: number };
 };
 
-const MAX_FONT_SCALE = 1.4;
+/** Keeps a word of 18 letters whole between the back arrow and two trailing buttons at 360 points. */
+const MAX_FONT_SCALE = 1.15;
 
 export function Header({ title, subtitle, onBack, onClose, trailing, progress }: HeaderProps) {
   const styles = useStyles();
@@ -39,7 +40,7 @@ export function Header({ title, subtitle, onBack, onClose, trailing, progress }:
             role="heading"
             variant="heading"
             align="center"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}
@@ -96,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
   },
   logo: { width: sizes.touchTarget, alignItems: 'flex-end' },
-  // Balances the trailing slot so that the title is centred, and collapses before a long title is truncated.
+  // Balances the trailing slot so that the title is centred, and collapses before a long title wraps.
   spacer: { flexShrink: 10000 },
   titles: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   trailing: {

@@ -21,6 +21,8 @@ type ListRowProps = RowContentProps & {
 
 /** Grows with the text size, so that `action` moves to its own line before it squeezes the texts. */
 const MIN_MAIN_WIDTH = 170;
+/** Above this text size, `value` moves under the texts for the same reason. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.15;
 
 export function ListRow({
   value,
@@ -29,15 +31,28 @@ export function ListRow({
   onPress,
   disabled,
   'aria-label': ariaLabel,
+  children,
   ...contentProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
   const mainStyle = [rowStyles.row, styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }];
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
+  const isValueInline = fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
+  const details =
+    value && !isValueInline ? (
+      <>
+        {children}
+        <Text variant="small" color="textSecondary">
+          {value}
+        </Text>
+      </>
+    ) : (
+      children
+    );
   const content = (
     <>
-      <RowContent {...contentProps} />
-      {value ? (
+      <RowContent {...contentProps}>{details}</RowContent>
+      {value && isValueInline ? (
         <Text variant="small" color="textSecondary" align="right" style={styles.value}>
           {value}
         </Text>

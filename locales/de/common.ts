@@ -17,7 +17,7 @@ export const common: typeof english = {
   share: 'Teilen',
   view: 'Ansehen',
   moreActions: 'Weitere Aktionen',
-  loading: 'Wird geladen …',
+  loading: 'Wird geladen\u00a0…',
   optional: 'Optional',
   choose: 'Auswählen',
   chooseDate: 'Datum auswählen',

@@ -22,9 +22,9 @@ export const report: typeof english = {
     previewTitle: 'Vorschau',
     zoomHint: 'Mit zwei Fingern zoomen. Das PDF hat A4-Seiten.',
     share: 'PDF teilen',
-    loadingRecords: 'Einträge werden gesammelt …',
-    loadingPhotos: 'Fotos werden geladen …',
-    printing: 'PDF wird erstellt …',
+    loadingRecords: 'Einträge werden gesammelt\u00a0…',
+    loadingPhotos: 'Fotos werden geladen\u00a0…',
+    printing: 'PDF wird erstellt\u00a0…',
     missingPhotos_one: '{{count}} Foto fehlt auf diesem Telefon und ist als nicht verfügbar vermerkt.',
     missingPhotos_other: '{{count}} Fotos fehlen auf diesem Telefon und sind als nicht verfügbar vermerkt.',
     notSyncedToday:

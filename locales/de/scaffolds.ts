@@ -22,7 +22,7 @@ export const scaffolds: typeof english = {
     condition: 'Auflage: {{text}}',
     restriction: 'Einschränkung: {{text}}',
     dismantled: 'Abbau am {{date}}. Der Verlauf bleibt erhalten.',
-    loadingTitle: 'Status wird geladen …',
+    loadingTitle: 'Status wird geladen\u00a0…',
     loading: 'Betreten Sie das Gerüst erst, wenn sein Status angezeigt wird.',
     stale: 'Letzter Abgleich: {{time}}. Der Status kann sich seitdem geändert haben.',
     neverSynced: 'Dieses Telefon wurde noch nicht abgeglichen.',

@@ -12,7 +12,7 @@ export const sites: typeof english = {
   light: 'Ampel: {{light}}',
   archivedSection: 'Archiviert',
   summary: {
-    loading: 'Einträge werden geladen …',
+    loading: 'Einträge werden geladen\u00a0…',
     archived: 'Archiviert, nicht überwacht',
     empty: 'Noch keine Gerüste',
     dismantled: 'Alle Gerüste abgebaut',
@@ -37,7 +37,7 @@ export const sites: typeof english = {
     message: 'Legen Sie Ihre erste Baustelle an oder treten Sie mit Ihrer Einladung einer bei.',
   },
   download: {
-    loading: 'Ihre Baustellen werden geladen …',
+    loading: 'Ihre Baustellen werden geladen\u00a0…',
     progress: 'Einträge werden geladen: {{percent}} %',
     onlyLocal:
       'Diese Baustellen wurden auf diesem Telefon angelegt. Weitere erscheinen, sobald der Server erreichbar ist.',
