@@ -12,7 +12,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/services/device/**/*.test.ts'],
     testPathIgnorePatterns: IGNORED_PATHS,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/dev/jest/setupLibraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/jest/setupLibraries.ts', '<rootDir>/dev/jest/setupScreenTests.ts'],
   };
 }
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { addScaffold } from '@/dev/testing/accountActions';
+import { pressControl } from '@/dev/testing/formActions';
 import { createTestDevice, renderApp } from '@/dev/testing/renderApp';
 import { closeSession } from '@/services/sessionService';
 
@@ -35,7 +36,7 @@ test('keeps the session when the token store cannot be read', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   render(<App services={services} />);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressControl('Retry');
 
   expect(await screen.findByRole('heading', { name: 'Weber Bau GmbH' })).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createScaffoldDevice, describeDefect, openFromScaffold } from '@/dev/testing/checkActions';
+import { describeDefect, openFromScaffold } from '@/dev/testing/checkActions';
 import { pressControl } from '@/dev/testing/formActions';
+import { createReleasedDevice } from '@/dev/testing/siteScreens';
 import { buildScaffoldLink } from '@/domain/appLinks';
 
 function FailingView(): never {
@@ -12,7 +13,7 @@ function FailingView(): never {
 async function failInDefectEditor(): Promise<void> {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  const phone = await createScaffoldDevice();
+  const phone = await createReleasedDevice();
   phone.services.views.DatePicker = FailingView;
   jest.spyOn(phone.services.links, 'getInitialUrl').mockResolvedValue(buildScaffoldLink(phone.scaffoldId));
   await openFromScaffold(phone, 'Report defect');

@@ -26,7 +26,7 @@ function listTextPairs({ colors, tones }: Theme): [string, string][] {
   return pairs;
 }
 
-it.each([
+test.each([
   ['light', lightTheme],
   ['dark', darkTheme],
 ])('gives all text in the %s theme a contrast of at least 4.5', (_name, theme) => {

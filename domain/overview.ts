@@ -94,7 +94,7 @@ function findInspectionInForce(inspections: ScaffoldRecords['inspections']): Sto
   return findDecidingInspection(inspections.filter((row) => row.sync_state !== 'failed'));
 }
 
-export function getWorstSyncState(records: { sync_state: SyncState }[]): SyncState {
+function getWorstSyncState(records: { sync_state: SyncState }[]): SyncState {
   if (records.some((record) => record.sync_state === 'failed')) return 'failed';
   return records.some((record) => record.sync_state === 'pending') ? 'pending' : 'synced';
 }

@@ -9,7 +9,7 @@ const REMINDER_HOUR = 7;
 const MAX_OVERDUE_DAY_COUNT = 14;
 
 /** iOS drops scheduled notifications beyond 64. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 
 export type ReminderSettings = Pick<
   Profile,

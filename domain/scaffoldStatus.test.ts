@@ -3,13 +3,13 @@ import statusCases from '@/server/api/status-cases.json';
 import { deriveScaffoldStatus, deriveSiteTrafficLight, type StatusInput } from './scaffoldStatus';
 
 describe('deriveScaffoldStatus', () => {
-  it.each(statusCases)('$name', ({ expected, ...input }) => {
+  test.each(statusCases)('$name', ({ expected, ...input }) => {
     expect(deriveScaffoldStatus(input as StatusInput)).toEqual(expected);
   });
 });
 
 describe('deriveSiteTrafficLight', () => {
-  it.each([
+  test.each([
     [['green', 'overdue', 'red', 'yellow'], 'red'],
     [['green', 'yellow', 'overdue'], 'overdue'],
     [['green', 'yellow', 'grey'], 'yellow'],

@@ -9,7 +9,7 @@ export function cleanText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
 }
 
-export function cleanName(text: string): string {
+function cleanName(text: string): string {
   return cleanText(text).replace(/\s+/g, ' ');
 }
 

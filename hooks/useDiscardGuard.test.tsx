@@ -1,10 +1,11 @@
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { Text } from '@/components/ui/Text';
+import { pressButtons } from '@/dev/testing/formActions';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import '@/locales/i18n';
 
@@ -31,10 +32,6 @@ function ChangedFormScreen() {
   );
 }
 
-async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => {
   render(
     <NavigationContainer initialState={{ index: 1, routes: [{ name: 'List' }, { name: 'Form' }] }}>
@@ -47,19 +44,19 @@ beforeEach(() => {
   );
 });
 
-it('stays on a changed form when the user keeps editing', async () => {
+test('stays on a changed form when the user keeps editing', async () => {
   await pressButtons('Back', 'Keep editing');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
 
-it('leaves a changed form when the user discards it', async () => {
+test('leaves a changed form when the user discards it', async () => {
   await pressButtons('Back', 'Discard');
 
   expect(await screen.findByText('Sites')).toBeOnTheScreen();
 });
 
-it('leaves without asking after a save', async () => {
+test('leaves without asking after a save', async () => {
   await pressButtons('Save');
 
   expect(await screen.findByText('Sites')).toBeOnTheScreen();

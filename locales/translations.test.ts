@@ -8,7 +8,7 @@ function mapKeysToPlaceholders(node: unknown, path: string): [string, string[]][
   );
 }
 
-it('has the same keys and placeholders in German as in English', () => {
+test('has the same keys and placeholders in German as in English', () => {
   expect(Object.fromEntries(mapKeysToPlaceholders(de, 'translation'))).toEqual(
     Object.fromEntries(mapKeysToPlaceholders(en, 'translation')),
   );

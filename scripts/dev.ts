@@ -3,7 +3,7 @@ import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 import { ROOT_DIRECTORY } from './paths';
-import { DATABASE_URL, withAdminConnection } from './postgres';
+import { DATABASE_URL, runWithAdminConnection } from './postgres';
 import { runScript } from './runScript';
 import { seedServer } from './seedServer';
 import { startExpo } from './startExpo';
@@ -20,7 +20,7 @@ const DEMO_HINT = '`npm run demo` runs the app without Go and PostgreSQL.';
 
 async function checkPostgres(): Promise<void> {
   try {
-    await withAdminConnection((client) => client.query('SELECT 1'));
+    await runWithAdminConnection((client) => client.query('SELECT 1'));
   } catch (error) {
     const { host } = new URL(DATABASE_URL);
     throw new Error(

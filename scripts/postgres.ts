@@ -9,7 +9,7 @@ export function getDatabaseUrl(databaseName: string): string {
   return Object.assign(new URL(DATABASE_URL), { pathname: databaseName }).href;
 }
 
-export async function withAdminConnection(task: (client: Client) => Promise<unknown>): Promise<void> {
+export async function runWithAdminConnection(task: (client: Client) => Promise<unknown>): Promise<void> {
   const client = new Client({ connectionString: getDatabaseUrl('postgres'), connectionTimeoutMillis: 5000 });
   await client.connect();
   try {

@@ -12,7 +12,7 @@ export function getPhotoCacheDirectory(account: Account): string {
   return `photo-cache/${account.id}`;
 }
 
-export function getPhotoFileName(photoId: string, size: PhotoSize): string {
+function getPhotoFileName(photoId: string, size: PhotoSize): string {
   return `${photoId}.${size}.jpg`;
 }
 

@@ -133,10 +133,7 @@ export function startSession(
 }
 
 /** Clears the token. The database stays, so that the same account resumes its outbox. */
-export function endSession(
-  account: Account,
-  endReason: NonNullable<AccountStatus['endReason']>,
-): Promise<void> {
+function endSession(account: Account, endReason: NonNullable<AccountStatus['endReason']>): Promise<void> {
   return runInSlot(account.services, async (slot) => {
     if (slot.session?.account !== account) return;
     await account.services.tokenStore.clear();

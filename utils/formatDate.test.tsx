@@ -4,15 +4,15 @@ import { formatLongDate, formatMonth, formatRelativeDateTime } from '@/utils/for
 const english = i18n.getFixedT('en');
 const german = i18n.getFixedT('de');
 
-it('writes a long date with its weekday', () => {
+test('writes a long date with its weekday', () => {
   expect(formatLongDate(german, '2027-01-10')).toBe('Sonntag, 10.01.2027');
 });
 
-it('writes a month with its year', () => {
+test('writes a month with its year', () => {
   expect(formatMonth(german, '2027-03-31')).toBe('März 2027');
 });
 
-it.each([
+test.each([
   ['2027-01-10T23:30:00Z', 'Today, 00:30'],
   ['2027-01-10T22:30:00Z', 'Yesterday, 23:30'],
   ['2027-01-08T05:58:00Z', 'Fri 08.01., 06:58'],

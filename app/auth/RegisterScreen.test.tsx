@@ -5,7 +5,7 @@ import { fillFields, pressControl } from '@/dev/testing/formActions';
 import { renderSignedOutApp } from '@/dev/testing/renderSignedOutApp';
 import { createTestServer, registerUser } from '@/dev/testing/testServer';
 
-async function register(email: string): Promise<void> {
+async function submitRegistration(email: string): Promise<void> {
   await pressControl('Create account');
   await fillFields({
     'Full name': 'Seán O’Brien',
@@ -20,7 +20,7 @@ async function register(email: string): Promise<void> {
 test('creates an account and opens the tabs', async () => {
   renderSignedOutApp(createTestServer());
 
-  await register('sean@mueller.example');
+  await submitRegistration('sean@mueller.example');
 
   expect(await screen.findByRole('heading', { name: 'Müller & Söhne' })).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test('refuses a taken address and keeps the form', async () => {
   await registerUser(server, 'foreman');
   renderSignedOutApp(server);
 
-  await register(testLogins.foreman.email);
+  await submitRegistration(testLogins.foreman.email);
 
   expect(await screen.findByText(/already an account with this e-mail address/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Seán O’Brien');

@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { reportDefect, takePhoto } from '@/dev/testing/accountActions';
-import { createScaffoldDevice, openFromScaffold, type ScaffoldDevice } from '@/dev/testing/checkActions';
+import { openFromScaffold } from '@/dev/testing/checkActions';
 import { fillFields, pressControl } from '@/dev/testing/formActions';
+import { createReleasedDevice, type ScaffoldDevice } from '@/dev/testing/siteScreens';
 import { getOwnPhotoPath } from '@/services/photoPaths';
 
 let phone: ScaffoldDevice;
 
 beforeEach(async () => {
-  phone = await createScaffoldDevice();
+  phone = await createReleasedDevice();
 });
 
 const openDefect = () => openFromScaffold(phone, /Guardrail missing/);
@@ -24,7 +25,7 @@ test('needs a remark to close a defect', async () => {
   expect(await screen.findByText('This is required.')).toBeOnTheScreen();
 });
 
-test('shows before and after, and that a closed red defect still needs an inspection', async () => {
+async function closeWithProofPhoto(): Promise<void> {
   await reportDefect(phone.account, phone.scaffoldId);
   await openDefect();
   await pressControl('Close defect');
@@ -33,9 +34,18 @@ test('shows before and after, and that a closed red defect still needs an inspec
   await screen.findByLabelText('Remove photo 1');
 
   await pressControl('Save as closed');
+}
+
+test('says that a closed red defect still needs an inspection', async () => {
+  await closeWithProofPhoto();
 
   expect(await screen.findByText('Only a new qualified inspection releases it.')).toBeOnTheScreen();
-  expect(screen.getByText('Before')).toBeOnTheScreen();
+});
+
+test('shows the photos as before and after once there is a proof photo', async () => {
+  await closeWithProofPhoto();
+
+  expect(await screen.findByText('Before')).toBeOnTheScreen();
   expect(screen.getByLabelText('Proof photo 1')).toBeOnTheScreen();
 });
 

@@ -1,22 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
-import {
-  createScaffoldDevice,
-  describeDefect,
-  killApp,
-  listRecords,
-  openFromScaffold,
-  type ScaffoldDevice,
-} from '@/dev/testing/checkActions';
+import { describeDefect, killApp, listRecords, openFromScaffold } from '@/dev/testing/checkActions';
 import { pressControl } from '@/dev/testing/formActions';
 import { renderApp } from '@/dev/testing/renderApp';
+import { createReleasedDevice, type ScaffoldDevice } from '@/dev/testing/siteScreens';
 import { TEST_PHOTO_URI } from '@/dev/testing/testPhoto';
 
 let phone: ScaffoldDevice;
 
 beforeEach(async () => {
-  phone = await createScaffoldDevice();
+  phone = await createReleasedDevice();
   await openFromScaffold(phone, 'Report defect');
 });
 
@@ -42,12 +36,17 @@ test('asks for a description and a colour', async () => {
   expect(screen.getByText('Choose how serious it is.')).toBeOnTheScreen();
 });
 
-test('saves a yellow defect from a suggested text once it has a due date', async () => {
+test('asks for the due date of a yellow defect', async () => {
+  await describeDefect('Deck damaged', 'Fix soon');
+
+  await pressControl('Save defect');
+
+  expect(await screen.findByText(/Choose a date for the fix/)).toBeOnTheScreen();
+});
+
+test('saves a yellow defect with a suggested text and a due date', async () => {
   await pressControl('Deck damaged');
   await pressControl('Fix soon', 'radio');
-  await pressControl('Save defect');
-  expect(await screen.findByText(/Choose a date for the fix/)).toBeOnTheScreen();
-
   await pressControl('3 days', 'radio');
   await pressControl('Save defect');
 

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
+import { pressControl } from '@/dev/testing/formActions';
 import { buildScaffoldLink } from '@/domain/appLinks';
 import { addScaffold, checkScaffold, releaseScaffold } from '@/dev/testing/accountActions';
 import { createTestDevice, renderApp } from '@/dev/testing/renderApp';
@@ -27,20 +28,20 @@ test('names the state of each day in the week strip', async () => {
 });
 
 test("counts the month's missed days", async () => {
-  fireEvent.press(await openScaffold());
+  await fireEventAsync.press(await openScaffold());
   expect(await screen.findByText('1 missed')).toBeOnTheScreen();
 });
 
 test('shows who checked for which company on a day of the previous month', async () => {
-  fireEvent.press(await openScaffold());
-  fireEvent.press(await screen.findByRole('button', { name: 'Previous month' }));
+  await fireEventAsync.press(await openScaffold());
+  await pressControl('Previous month');
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Thursday, 28.01.2027: Checked' }));
+  await pressControl('Thursday, 28.01.2027: Checked', 'radio');
 
   expect(screen.getByRole('button', { name: 'Weber Bau GmbH · OK' })).toHaveTextContent(/Jana Krüger/);
 });
 
 test('offers no month after the current one', async () => {
-  fireEvent.press(await openScaffold());
+  await fireEventAsync.press(await openScaffold());
   expect(await screen.findByRole('button', { name: 'Next month' })).toBeDisabled();
 });

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { pressControl } from '@/dev/testing/formActions';
 import { DUE_LINK } from '@/domain/appLinks';
 import { addScaffold, checkScaffold, releaseScaffold } from '@/dev/testing/accountActions';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/renderApp';
@@ -21,7 +22,7 @@ function listScheduledTitles({ services }: TestDevice): string[] {
 }
 
 function waitForReminder(phone: TestDevice, title = 'Inspection due today'): Promise<void> {
-  return waitFor(() => expect(listScheduledTitles(phone)).toContain(title), { timeout: 10_000 });
+  return waitFor(() => expect(listScheduledTitles(phone)).toContain(title));
 }
 
 describe('list', () => {
@@ -55,7 +56,7 @@ describe('list', () => {
 describe('permission', () => {
   test('links to the system settings when notifications are denied', async () => {
     const { phone } = await renderWithRelease('denied');
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressControl('Open settings');
     expect(phone.services.device.getRecords().settingsOpenCount).toBe(1);
   });
 
@@ -75,7 +76,7 @@ describe('permission', () => {
 
   test('schedules reminders once the user allows them', async () => {
     const { phone } = await renderWithRelease('undetermined');
-    fireEvent.press(await screen.findByRole('button', { name: 'Turn on reminders' }));
+    await pressControl('Turn on reminders');
     await waitForReminder(phone);
   });
 });

@@ -3,21 +3,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addScaffold, releaseScaffold, reportDefect } from '@/dev/testing/accountActions';
 import {
   answerQuestions,
-  createScaffoldDevice,
   describeDefect,
   findAnswerButton,
   killApp,
   listRecords,
   openFromScaffold,
-  type ScaffoldDevice,
 } from '@/dev/testing/checkActions';
 import { pressControl } from '@/dev/testing/formActions';
 import { renderApp } from '@/dev/testing/renderApp';
+import { createReleasedDevice, type ScaffoldDevice } from '@/dev/testing/siteScreens';
 
 let phone: ScaffoldDevice;
 
 beforeEach(async () => {
-  phone = await createScaffoldDevice();
+  phone = await createReleasedDevice();
 });
 
 const openCheck = () => openFromScaffold(phone, 'Daily check');
@@ -26,7 +25,17 @@ async function listChecks() {
   return (await listRecords(phone, 'inspections')).filter(({ kind }) => kind === 'daily');
 }
 
-test('saves one check with the recent position, also on a double tap', async () => {
+test('saves a check with its date and the recent position', async () => {
+  await openCheck();
+  await answerQuestions(1, 10, 'Yes');
+
+  await pressControl('Save check');
+
+  await screen.findByText('Check saved: North façade');
+  expect(await listChecks()).toMatchObject([{ result: 'ok', performed_on: '2027-01-11', lat: 48.7758 }]);
+});
+
+test('saves one check on a double tap', async () => {
   await openCheck();
   await answerQuestions(1, 10, 'Yes');
 
@@ -35,7 +44,7 @@ test('saves one check with the recent position, also on a double tap', async () 
   fireEvent.press(saveButton);
 
   await screen.findByText('Check saved: North façade');
-  expect(await listChecks()).toMatchObject([{ result: 'ok', performed_on: '2027-01-11', lat: 48.7758 }]);
+  expect(await listChecks()).toHaveLength(1);
 });
 
 test('refuses a check of only "N/A"', async () => {
@@ -138,21 +147,42 @@ test('says that a block arrived while the check is open', async () => {
   expect(screen.getByText('A daily check does not release this scaffold.')).toBeOnTheScreen();
 });
 
-test('starts the next scaffold of a round without answers, and lists the skipped one at the end', async () => {
-  const { scaffoldId } = await addScaffold(phone.account, { site_id: phone.siteId, label: 'Stair tower' });
-  await releaseScaffold(phone.account, scaffoldId);
-  await renderApp(phone);
-  await pressControl(/^Schulstraße Neubau/);
-  await pressControl(/^Start daily checks/);
-  await answerQuestions(1, 1, 'Yes');
+describe('a round whose first scaffold is skipped', () => {
+  async function skipFirstScaffold(): Promise<string> {
+    const { scaffoldId } = await addScaffold(phone.account, { site_id: phone.siteId, label: 'Stair tower' });
+    await releaseScaffold(phone.account, scaffoldId);
+    await renderApp(phone);
+    await pressControl(/^Schulstraße Neubau/);
+    await pressControl(/^Start daily checks/);
+    await answerQuestions(1, 1, 'Yes');
 
-  await pressControl('Skip');
-  expect(await screen.findByText('Scaffold 2 of 2')).toBeOnTheScreen();
-  expect(screen.getByText('10 questions left')).toBeOnTheScreen();
-  await pressControl('Not in use today');
+    await pressControl('Skip');
+    return scaffoldId;
+  }
 
-  expect(await screen.findByText('1 scaffold still needs its check')).toBeOnTheScreen();
-  expect(await listRecords(phone, 'events')).toMatchObject([
-    { kind: 'unused_today', scaffold_id: scaffoldId },
-  ]);
+  test('starts the next scaffold without answers', async () => {
+    await skipFirstScaffold();
+
+    expect(await screen.findByText('Scaffold 2 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('10 questions left')).toBeOnTheScreen();
+  });
+
+  test('records "Not in use today" for the next scaffold only', async () => {
+    const scaffoldId = await skipFirstScaffold();
+
+    await pressControl('Not in use today');
+
+    await screen.findByRole('button', { name: 'Done' });
+    expect(await listRecords(phone, 'events')).toMatchObject([
+      { kind: 'unused_today', scaffold_id: scaffoldId },
+    ]);
+  });
+
+  test('counts the skipped scaffold in its summary', async () => {
+    await skipFirstScaffold();
+
+    await pressControl('Not in use today');
+
+    expect(await screen.findByText('1 scaffold still needs its check')).toBeOnTheScreen();
+  });
 });

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { releaseScaffold } from '@/dev/testing/accountActions';
-import { createScaffoldDevice, openFromScaffold } from '@/dev/testing/checkActions';
+import { openFromScaffold } from '@/dev/testing/checkActions';
+import { createReleasedDevice } from '@/dev/testing/siteScreens';
 import { synchronizeNow } from '@/services/sync/syncLoop';
 
 const CONDITIONAL = { result: 'conditional', remarks: 'No material on lift 4' } as const;
 
 test('shows an unsent inspection with its conditions and answers', async () => {
-  const phone = await createScaffoldDevice();
+  const phone = await createReleasedDevice();
   phone.services.device.setOnline(false);
   await releaseScaffold(phone.account, phone.scaffoldId, CONDITIONAL);
 
@@ -19,7 +20,7 @@ test('shows an unsent inspection with its conditions and answers', async () => {
 });
 
 test('says that a release which the server refused does not count', async () => {
-  const phone = await createScaffoldDevice();
+  const phone = await createReleasedDevice();
   await releaseScaffold(phone.account, phone.scaffoldId, { ...CONDITIONAL, nextDeadline: '2028-01-01' });
   await synchronizeNow(phone.account);
 

@@ -4,14 +4,13 @@ import { reportDefect } from '@/dev/testing/accountActions';
 import {
   answerQuestions,
   answerRestAndContinue,
-  createScaffoldDevice,
   describeDefect,
   killApp,
   listRecords,
   openFromScaffold,
-  type ScaffoldDevice,
 } from '@/dev/testing/checkActions';
 import { fillFields, pressControl } from '@/dev/testing/formActions';
+import { createReleasedDevice, type ScaffoldDevice } from '@/dev/testing/siteScreens';
 import { reportEvent } from '@/services/eventService';
 import { editScaffold } from '@/services/scaffoldService';
 
@@ -20,7 +19,7 @@ const SIGNATURE = { 'Signature: your full name': '  Jana   Krüger ' };
 let phone: ScaffoldDevice;
 
 beforeEach(async () => {
-  phone = await createScaffoldDevice();
+  phone = await createReleasedDevice();
 });
 
 const openInspection = () => openFromScaffold(phone, 'Qualified inspection');

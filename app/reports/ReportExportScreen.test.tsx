@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { addScaffold, releaseScaffold } from '@/dev/testing/accountActions';
 import { pressControl } from '@/dev/testing/formActions';
@@ -31,7 +31,7 @@ test('refuses an end date before the start at the field', async () => {
   await openExport();
 
   await pressControl(/^To\b/);
-  fireEvent.changeText(screen.getByTestId('date-picker'), '2026-12-01');
+  await fireEventAsync.changeText(screen.getByTestId('date-picker'), '2026-12-01');
 
   expect(screen.getByText('The end date must not be before the start date.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Preview PDF' })).toBeDisabled();

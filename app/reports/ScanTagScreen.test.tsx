@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { DeviceSettings } from '@/dev/standIns/deviceState';
 import { addScaffold } from '@/dev/testing/accountActions';
@@ -15,7 +15,9 @@ async function openScanner(settings?: Partial<DeviceSettings>) {
 }
 
 async function scanCode(text: string): Promise<void> {
-  fireEvent(await screen.findByLabelText('QR code content'), 'submitEditing', { nativeEvent: { text } });
+  await fireEventAsync(await screen.findByLabelText('QR code content'), 'submitEditing', {
+    nativeEvent: { text },
+  });
 }
 
 test.each(['https://example.org', 'standfest://sign-in?code=ABC'])('says that %s is no tag', async (text) => {

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { addScaffold, checkScaffold, releaseScaffold, reportDefect } from '@/dev/testing/accountActions';
+import { pressControl } from '@/dev/testing/formActions';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/renderApp';
+import { setOwnRole } from '@/dev/testing/siteScreens';
 import { listOutboxEntries } from '@/services/outboxService';
 import { synchronizeNow } from '@/services/sync/syncLoop';
-import type { Role } from '@/types/records';
 
 async function createDeviceWithScaffold() {
   const phone = await createTestDevice();
@@ -13,16 +14,9 @@ async function createDeviceWithScaffold() {
   return { ...phone, ...ids };
 }
 
-function setOwnRole({ user, account, siteId }: TestDevice & { siteId: string }, role: Role) {
-  return user.api.call('changeMemberRole', {
-    path: { site_id: siteId, user_id: account.id },
-    body: { role },
-  });
-}
-
 async function openOutbox(phone: TestDevice): Promise<void> {
   await renderApp(phone);
-  fireEvent.press(screen.getByTestId('sync-badge'));
+  await fireEventAsync.press(screen.getByTestId('sync-badge'));
   await screen.findByRole('button', { name: 'Sync now' });
 }
 
@@ -59,7 +53,7 @@ test('sends a refused inspection on Retry', async () => {
   const phone = await openRefusedInspection();
   await setOwnRole(phone, 'qualified_person');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressControl('Retry');
 
   expect(await screen.findByRole('heading', { name: 'Everything is sent' })).toBeOnTheScreen();
 });
@@ -67,8 +61,8 @@ test('sends a refused inspection on Retry', async () => {
 test('shares a refused inspection with its answers', async () => {
   const { services } = await openRefusedInspection();
 
-  fireEvent.press(screen.getByRole('button', { name: 'View' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+  await pressControl('View');
+  await pressControl('Share');
 
   await waitFor(() =>
     expect(services.device.getRecords().sharedTexts[0]).toContain(
@@ -82,11 +76,11 @@ test.each([
   ['Cancel', 1],
 ])('answers the discard question with %s and keeps %i entries', async (answer, expectedCount) => {
   const { account } = await openRefusedInspection();
-  fireEvent.press(screen.getByRole('button', { name: 'View' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressControl('View');
+  await pressControl('Discard');
   await screen.findByText('Discard this record?');
 
-  fireEvent.press(screen.getByRole('button', { name: answer }));
+  await pressControl(answer);
 
   await waitFor(async () => expect(await listOutboxEntries(account)).toHaveLength(expectedCount));
 });

@@ -9,7 +9,7 @@ import { createTestServer, registerUser, type TestServer } from '@/dev/testing/t
 const { email, password } = testLogins.foreman;
 
 /** Resolves to the mailed code. */
-async function invite(server: TestServer, invitedEmail: string): Promise<string> {
+async function sendInvitation(server: TestServer, invitedEmail: string): Promise<string> {
   const { api } = await registerUser(server, 'site_manager');
   const site = await api.call('createSite', {
     body: { client_id: crypto.randomUUID(), name: 'Schulstraße' },
@@ -23,7 +23,7 @@ async function invite(server: TestServer, invitedEmail: string): Promise<string>
 
 async function typeCodeInvitedFor(invitedEmail: string): Promise<void> {
   const phone = await createTestDevice('foreman');
-  const code = await invite(phone.server, invitedEmail);
+  const code = await sendInvitation(phone.server, invitedEmail);
   await renderApp(phone);
   await pressControl(/Enter invitation code/);
   await fillFields({ 'Invitation code': ` ${code.toLowerCase()} ` });
@@ -45,7 +45,7 @@ test('refuses the code of another address', async () => {
 test('keeps an invitation link through the sign-in', async () => {
   const server = createTestServer();
   await registerUser(server, 'foreman');
-  renderSignedOutApp(server, `standfest://invitation?code=${await invite(server, email)}`);
+  renderSignedOutApp(server, `standfest://invitation?code=${await sendInvitation(server, email)}`);
 
   await fillFields({ 'E-mail address': email, Password: password });
   await pressControl('Sign in');

@@ -23,7 +23,7 @@ async function openTeam(viewer: 'owner' | 'foreman'): Promise<TestDevice> {
   return phone;
 }
 
-async function invite(email: string): Promise<void> {
+async function sendInvitation(email: string): Promise<void> {
   await pressControl('Invite member');
   await fillFields({ 'E-mail address': email });
   await pressControl('Qualified person', 'radio');
@@ -31,7 +31,7 @@ async function invite(email: string): Promise<void> {
 }
 
 async function chooseInvitationAction(name: RegExp): Promise<void> {
-  await invite(INVITEE_EMAIL);
+  await sendInvitation(INVITEE_EMAIL);
   await pressControl(INVITEE_EMAIL);
   await pressControl(name);
 }
@@ -40,7 +40,7 @@ describe('invitations', () => {
   test('lists an invited address that was typed with capitals', async () => {
     await openTeam('owner');
 
-    await invite(' Sabine@Maler-Roth.example ');
+    await sendInvitation(' Sabine@Maler-Roth.example ');
 
     expect(await screen.findByText(INVITEE_EMAIL)).toBeOnTheScreen();
     expect(screen.getByText('Qualified person · valid until 25.01.2027')).toBeOnTheScreen();
@@ -49,7 +49,7 @@ describe('invitations', () => {
   test('refuses the address of a member', async () => {
     await openTeam('owner');
 
-    await invite(testLogins.foreman.email);
+    await sendInvitation(testLogins.foreman.email);
 
     expect(await screen.findByText(/already on the team/)).toBeOnTheScreen();
   });

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { refuseRelease, releaseScaffold, reportDefect } from '@/dev/testing/accountActions';
-import { createReleasedDevice, openScaffoldDetail, type ScaffoldDevice } from '@/dev/testing/siteScreens';
+import {
+  createReleasedDevice,
+  openScaffoldDetail,
+  type ScaffoldDevice,
+  setOwnRole,
+} from '@/dev/testing/siteScreens';
 import { closeDefect } from '@/services/defectService';
 import { reportEvent } from '@/services/eventService';
 import { editSite } from '@/services/siteService';
@@ -19,10 +24,9 @@ async function createOfflineDevice(): Promise<ScaffoldDevice> {
 }
 
 /** The server then refuses the phone's unsent qualified inspections. */
-async function syncAsForeman({ user, account, siteId }: ScaffoldDevice): Promise<void> {
-  const path = { site_id: siteId, user_id: account.id };
-  await user.api.call('changeMemberRole', { path, body: { role: 'foreman' } });
-  await synchronizeNow(account);
+async function syncAsForeman(phone: ScaffoldDevice): Promise<void> {
+  await setOwnRole(phone, 'foreman');
+  await synchronizeNow(phone.account);
 }
 
 test('green gives the date, the load and the inspector', async () => {

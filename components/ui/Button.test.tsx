@@ -14,7 +14,7 @@ function renderSaveButton() {
   };
 }
 
-it('runs an async action once on a double tap', () => {
+test('runs an async action once on a double tap', () => {
   const { save, pressButton } = renderSaveButton();
 
   pressButton();
@@ -23,13 +23,13 @@ it('runs an async action once on a double tap', () => {
   expect(save).toHaveBeenCalledTimes(1);
 });
 
-it('is busy while its action runs', () => {
+test('is busy while its action runs', () => {
   renderSaveButton().pressButton();
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
 });
 
-it('accepts a tap again after its action has finished', async () => {
+test('accepts a tap again after its action has finished', async () => {
   const { save, pressButton, finishSave } = renderSaveButton();
   pressButton();
   await finishSave();

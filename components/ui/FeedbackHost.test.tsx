@@ -1,10 +1,11 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import '@/locales/i18n';
+import { pressButtons } from '@/dev/testing/formActions';
 import { showConfirmation, showToast, useFeedbackStore } from '@/stores/feedbackStore';
 
 async function archiveSite() {
@@ -27,28 +28,24 @@ function SiteMenu() {
   );
 }
 
-async function pressButtons(...names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => {
   useFeedbackStore.setState(useFeedbackStore.getInitialState());
   render(<SiteMenu />, { wrapper: FeedbackHost });
 });
 
-it('hides the screen from screen readers while a sheet is open', async () => {
+test('hides the screen from screen readers while a sheet is open', async () => {
   await pressButtons('Menu');
 
   expect(screen.queryByRole('button', { name: 'Menu' })).toBeNull();
 });
 
-it('resolves a dialog that a sheet action opened to true on confirmation', async () => {
+test('resolves a dialog that a sheet action opened to true on confirmation', async () => {
   await pressButtons('Menu', 'Archive', 'OK');
 
   expect(await screen.findByRole('status', { name: 'Archived' })).toBeOnTheScreen();
 });
 
-it('resolves a cancelled dialog to false', async () => {
+test('resolves a cancelled dialog to false', async () => {
   await pressButtons('Menu', 'Archive', 'Cancel');
 
   expect(await screen.findByRole('status', { name: 'Kept' })).toBeOnTheScreen();

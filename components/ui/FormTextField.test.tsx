@@ -26,13 +26,13 @@ function submitName(name: string) {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 }
 
-it('translates the message key of the schema', async () => {
+test('translates the message key of the schema', async () => {
   submitName(LONG_NAME);
 
   expect(await screen.findByRole('alert', { name: 'Use at most 200 characters.' })).toBeOnTheScreen();
 });
 
-it('keeps the text that was refused', async () => {
+test('keeps the text that was refused', async () => {
   submitName(LONG_NAME);
   await screen.findByRole('alert');
 

@@ -41,13 +41,13 @@ describe.each([
   ['just after midnight', new Date(2027, 5, 16, 0, 1)],
   ['the Sunday of a daylight saving change', new Date(2027, 2, 28, 15, 0)],
 ])('seeded on %s', (_name, now) => {
-  it('shows every status', async () => {
+  test('shows every status', async () => {
     expect(new Set(listStatuses(await seedAndPull(now), now))).toEqual(
       new Set(['blocked', 'dismantled', 'erected_not_released', 'overdue', 'released']),
     );
   });
 
-  it('stores each inspection as received when performed, and none in the future', async () => {
+  test('stores each inspection as received when performed, and none in the future', async () => {
     const { inspections } = await seedAndPull(now);
 
     expect(inspections.filter((row) => row.received_at !== row.performed_at)).toEqual([]);
@@ -55,12 +55,12 @@ describe.each([
   });
 });
 
-it('uploads every declared photo', async () => {
+test('uploads every declared photo', async () => {
   const photos = (await seedAndPull(new Date())).defects.flatMap((defect) => defect.photos);
 
   expect(photos.map((photo) => photo.upload_state)).toEqual(Array(6).fill('uploaded'));
 });
 
-it('adds nothing to a seeded server', async () => {
+test('adds nothing to a seeded server', async () => {
   expect((await seedAndPull(new Date(), 2)).sites).toHaveLength(4);
 });

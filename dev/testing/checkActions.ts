@@ -1,31 +1,19 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
-import { buildScaffoldLink } from '@/domain/appLinks';
 import { getQualifiedSections } from '@/domain/checklists';
 import { type RecordTable, selectRecords } from '@/services/database/recordTables';
 
-import { addScaffold, releaseScaffold } from './accountActions';
 import { fillFields, pressControl } from './formActions';
-import { createTestDevice, renderApp, type TestDevice } from './renderApp';
+import type { TestDevice } from './renderApp';
+import { openScaffoldDetail, type ScaffoldDevice } from './siteScreens';
 import { restartApp } from './testPhone';
-
-export type ScaffoldDevice = TestDevice & { siteId: string; scaffoldId: string };
-
-/** A qualified person's phone with the released scaffold "North façade". */
-export async function createScaffoldDevice(): Promise<ScaffoldDevice> {
-  const phone = await createTestDevice();
-  const ids = await addScaffold(phone.account);
-  await releaseScaffold(phone.account, ids.scaffoldId);
-  return { ...phone, ...ids };
-}
 
 /** Starts the app on Scaffold detail and presses the button `buttonName`. */
 export async function openFromScaffold(phone: ScaffoldDevice, buttonName: string | RegExp): Promise<void> {
-  await renderApp(phone, buildScaffoldLink(phone.scaffoldId));
-  await screen.findByTestId('status-banner');
+  await openScaffoldDetail(phone);
   const [firstButton] = await screen.findAllByRole('button', { name: buttonName });
   if (!firstButton) throw new Error(`Scaffold detail has no button named ${buttonName}`);
-  await act(async () => fireEvent.press(firstButton));
+  await fireEventAsync.press(firstButton);
 }
 
 /** Ends the app without notice. Only what is on the phone's disk remains. */
@@ -45,16 +33,15 @@ export async function answerQuestions(
   answer: string,
 ): Promise<void> {
   for (let number = firstNumber; number <= lastNumber; number += 1) {
-    const button = await findAnswerButton(number, answer);
-    await act(async () => fireEvent.press(button));
+    await fireEventAsync.press(await findAnswerButton(number, answer));
   }
 }
 
 export async function answerRestAndContinue(): Promise<void> {
   for (const { title } of getQualifiedSections('en')) {
-    fireEvent.press(await screen.findByLabelText(`Yes to the rest: ${title}`));
+    await fireEventAsync.press(await screen.findByLabelText(`Yes to the rest: ${title}`));
   }
-  fireEvent.press(await screen.findByLabelText('Continue to result'));
+  await fireEventAsync.press(await screen.findByLabelText('Continue to result'));
 }
 
 export async function describeDefect(description: string, rating: string): Promise<void> {

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildScaffoldLink } from '@/domain/appLinks';
 import { synchronizeNow } from '@/services/sync/syncLoop';
-import type { NewScaffold } from '@/types/records';
+import type { NewScaffold, Role } from '@/types/records';
 
 import { addScaffold, releaseScaffold } from './accountActions';
-import { pressControl } from './formActions';
+import { pressButtons, pressControl } from './formActions';
 import { createTestDevice, renderApp, type TestDevice } from './renderApp';
 import { addMember } from './testServer';
 
@@ -28,6 +28,11 @@ export async function createForemanDevice(owner: ScaffoldDevice): Promise<Scaffo
   return { ...owner, ...foreman };
 }
 
+/** Changes the role on the server only, so that it refuses unsent records which the new role may not make. */
+export async function setOwnRole({ user, account, siteId }: ScaffoldDevice, role: Role): Promise<void> {
+  await user.api.call('changeMemberRole', { path: { site_id: siteId, user_id: account.id }, body: { role } });
+}
+
 export async function openSiteDetail(phone: TestDevice): Promise<void> {
   await renderApp(phone);
   await pressControl(/^Schulstraße Neubau/);
@@ -40,6 +45,5 @@ export async function openScaffoldDetail(phone: ScaffoldDevice): Promise<void> {
 }
 
 export async function pressMenuAction(name: string | RegExp): Promise<void> {
-  await pressControl('More actions');
-  await pressControl(name);
+  await pressButtons('More actions', name);
 }

@@ -5,7 +5,7 @@ import { testLogins } from '@/dev/sampleData/testLogins';
 import type { Role, Schemas } from '@/types/records';
 
 /** Monday, 11 January 2027, 07:12 in Berlin. */
-export const TEST_START_TIME = '2027-01-11T06:12:00Z';
+const TEST_START_TIME = '2027-01-11T06:12:00Z';
 
 export interface TestServer extends InMemoryServer {
   clock: SettableClock;

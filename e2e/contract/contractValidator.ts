@@ -51,7 +51,7 @@ function findViolation({ config, status, headers, data }: AxiosResponse): string
 }
 
 /** Rejects every response that is a 5xx or that `server/api/openapi.yaml` does not describe. */
-export function withContractValidation(server: ServerConnection): ServerConnection {
+export function addContractValidation(server: ServerConnection): ServerConnection {
   return {
     ...server,
     async httpAdapter(config) {

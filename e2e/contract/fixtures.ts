@@ -6,7 +6,7 @@ import type { ServerConnection } from '@/services/device/types';
 import type { Profile, Role, Scaffold, Site } from '@/types/records';
 
 import { buildNewScaffold, buildNewSite, buildRegistration } from '../support/requestBodies';
-import { withContractValidation } from './contractValidator';
+import { addContractValidation } from './contractValidator';
 import { LiveListener } from './liveListener';
 import {
   createRoundRobinConnection,
@@ -56,7 +56,7 @@ export const test = base.extend<Fixtures, ContractOptions & { server: ServerUnde
     { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
   ],
   api: ({ server }, use) =>
-    use(new ApiClient(withContractValidation(createRoundRobinConnection(server.instances)))),
+    use(new ApiClient(addContractValidation(createRoundRobinConnection(server.instances)))),
   register: ({ api }, use) =>
     use(async (role = 'foreman') => {
       const { token, profile } = await api.call('register', { body: buildRegistration({ role }) });

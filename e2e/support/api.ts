@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { testLogins } from '@/dev/sampleData/testLogins';
 import { ApiClient } from '@/dev/server/apiClient';
-import { withAdminConnection } from '@/scripts/postgres';
+import { runWithAdminConnection } from '@/scripts/postgres';
 import { seedServer } from '@/scripts/seedServer';
 import type { Clock } from '@/services/device/types';
 import type { Language, Role, Schemas } from '@/types/records';
@@ -38,7 +38,7 @@ export class Api {
 
   /** The sample data end at the real time and are shared by all tests of a run: look, but change nothing. */
   async signInSampleUser(role: Role): Promise<Account> {
-    await withAdminConnection(async (connection) => {
+    await runWithAdminConnection(async (connection) => {
       // Keeps parallel workers from seeding twice. Closing the connection releases the lock.
       await connection.query('SELECT pg_advisory_lock($1)', [SERVER_PORT]);
       await seedServer(SERVER_URL, DATA_DIRECTORY);

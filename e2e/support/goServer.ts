@@ -7,7 +7,7 @@ import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { ROOT_DIRECTORY } from '@/scripts/paths';
-import { getDatabaseUrl, withAdminConnection } from '@/scripts/postgres';
+import { getDatabaseUrl, runWithAdminConnection } from '@/scripts/postgres';
 
 import { DATA_DIRECTORY, DATABASE_NAME } from './environment';
 
@@ -50,7 +50,7 @@ export class ServerStorage {
   /** Replaces the database and the photos with those of `source`, to which nothing may be connected. */
   async copyFrom(source: ServerStorage): Promise<void> {
     await this.dropDatabase();
-    await withAdminConnection((client) =>
+    await runWithAdminConnection((client) =>
       client.query(`CREATE DATABASE ${this.databaseName} TEMPLATE ${source.databaseName}`),
     );
     const photoDirectory = path.join(this.dataDirectory, 'photos');
@@ -59,7 +59,7 @@ export class ServerStorage {
   }
 
   private dropDatabase(): Promise<void> {
-    return withAdminConnection((client) =>
+    return runWithAdminConnection((client) =>
       client.query(`DROP DATABASE IF EXISTS ${this.databaseName} WITH (FORCE)`),
     );
   }

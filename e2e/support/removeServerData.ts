@@ -1,11 +1,11 @@
 import { rm } from 'node:fs/promises';
 
-import { withAdminConnection } from '@/scripts/postgres';
+import { runWithAdminConnection } from '@/scripts/postgres';
 
 import { DATA_DIRECTORY, DATABASE_NAME } from './environment';
 
 export default async function removeServerData(): Promise<void> {
-  await withAdminConnection((client) =>
+  await runWithAdminConnection((client) =>
     client.query(`DROP DATABASE IF EXISTS ${DATABASE_NAME} WITH (FORCE)`),
   );
   await rm(DATA_DIRECTORY, { recursive: true, force: true });

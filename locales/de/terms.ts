@@ -101,10 +101,6 @@ export const terms: typeof english = {
     synced: 'Gesendet',
     failed: 'Nicht angenommen',
   },
-  deletionStatus: {
-    open: 'Beantragt',
-    done: 'Abgeschlossen',
-  },
   federalState: {
     BW: 'Baden-Württemberg',
     BY: 'Bayern',

@@ -99,10 +99,6 @@ export const terms = {
     synced: 'Sent',
     failed: 'Not accepted',
   },
-  deletionStatus: {
-    open: 'Requested',
-    done: 'Completed',
-  },
   federalState: {
     BW: 'Baden-Württemberg',
     BY: 'Bavaria',

@@ -24,7 +24,7 @@ export interface Column {
 const LATE_ARRIVAL_MS = 60 * 60 * 1000;
 const DEFAULT_ROWS_PER_TABLE = 10;
 
-export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
