@@ -105,7 +105,7 @@ test('a scaffold reads "Do not use" on foreground after days asleep', async ({ a
   await phone.page.clock.setSystemTime('2027-03-11T07:00+01:00');
   await phone.returnToForeground();
 
-  // Well below the interval of the periodic date check, which must not be what turns it.
+  // Well below the interval of the periodic date check, which must not cause the change.
   await expect(getBanner(phone.page)).toContainText('Do not use', { timeout: 5000 });
   await expect(getBanner(phone.page)).toContainText('Last synced: Mon 01.03.');
 });

@@ -10,20 +10,11 @@ type ChipProps = {
   label: string;
   onPress: () => void;
   /** `button` is a suggestion that has no selected state. */
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'button' | 'radio';
   isSelected?: boolean;
-  disabled?: boolean;
-  'aria-label'?: string;
 };
 
-export function Chip({
-  label,
-  onPress,
-  role = 'button',
-  isSelected = false,
-  disabled,
-  'aria-label': ariaLabel = label,
-}: ChipProps) {
+export function Chip({ label, onPress, role = 'button', isSelected = false }: ChipProps) {
   const styles = useStyles();
   const isSuggestion = role === 'button';
   const isAccented = isSuggestion || isSelected;
@@ -36,9 +27,8 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={ariaLabel}
+      aria-label={label}
       aria-checked={isSuggestion ? undefined : isSelected}
-      disabled={disabled}
       onPress={handlePress}
       style={styles.target}
     >

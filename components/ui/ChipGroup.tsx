@@ -14,7 +14,7 @@ type ChipGroupProps<Value> = {
   onChange: (value: Value) => void;
 };
 
-/** Wraps suggestion or checkbox chips. */
+/** A row of chips that wraps onto further lines. */
 export function ChipRow({ children, label, role = 'group' }: ChipRowProps) {
   return (
     <View role={role} aria-label={label} style={styles.row}>

@@ -13,17 +13,9 @@ type DateFieldProps = FieldProps & {
   onChange: (value: CalendarDate) => void;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
-  disabled?: boolean;
 };
 
-export function DateField({
-  value,
-  onChange,
-  minimumDate,
-  maximumDate,
-  disabled,
-  ...fieldProps
-}: DateFieldProps) {
+export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldProps }: DateFieldProps) {
   const { t, i18n } = useTranslation();
   const { views, clock } = useServices();
   const [isOpen, setIsOpen] = useState(false);
@@ -38,7 +30,6 @@ export function DateField({
         icon="calendar-outline"
         isOpen={isOpen}
         isInvalid={!!fieldProps.error}
-        disabled={disabled}
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen && (

@@ -16,7 +16,7 @@ type FeedbackHostProps = {
  */
 export function FeedbackHost({ children }: FeedbackHostProps) {
   const { sheet, dialog, toast } = useFeedbackStore();
-  // A question must not outlive its session, which a 401 can end at any time.
+  // A dialog must not outlive its session, which a 401 can end at any time.
   useEffect(() => () => closeDialog(false), []);
 
   /** The next touch dismisses a toast, which would otherwise cover the next screen. Returning false passes the touch on. */

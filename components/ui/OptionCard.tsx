@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  // The padding gives up what the border gains, so the content does not move.
+  // The padding shrinks as the border grows, so the content does not move.
   selected: { borderWidth: 2, padding: spacing.md - 1 },
   texts: { flex: 1 },
   radio: {

@@ -13,7 +13,6 @@ type PickerButtonProps = {
   icon?: IconName;
   isOpen: boolean;
   isInvalid: boolean;
-  disabled?: boolean;
   onPress: () => void;
 };
 
@@ -25,7 +24,6 @@ export function PickerButton({
   icon,
   isOpen,
   isInvalid,
-  disabled,
   onPress,
 }: PickerButtonProps) {
   const inputStyles = useInputStyles();
@@ -39,7 +37,6 @@ export function PickerButton({
     <Touchable
       aria-label={`${label}: ${valueText ?? placeholder}`}
       aria-expanded={isOpen}
-      disabled={disabled}
       onPress={handlePress}
       style={[inputStyles.box, isOpen && inputStyles.focused, isInvalid && inputStyles.invalid]}
     >

@@ -12,7 +12,6 @@ type SelectFieldProps<Value> = FieldProps & {
   onChange: (value: Value) => void;
   placeholder?: string;
   icon?: IconName;
-  disabled?: boolean;
 };
 
 export function SelectField<Value extends string | number | null>({
@@ -21,7 +20,6 @@ export function SelectField<Value extends string | number | null>({
   onChange,
   placeholder,
   icon,
-  disabled,
   ...fieldProps
 }: SelectFieldProps<Value>) {
   const { t } = useTranslation();
@@ -36,7 +34,6 @@ export function SelectField<Value extends string | number | null>({
         icon={icon}
         isOpen={isOpen}
         isInvalid={!!fieldProps.error}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       <SelectSheet

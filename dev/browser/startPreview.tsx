@@ -38,7 +38,7 @@ function addSimulatedTime(server: ServerConnection, state: PreviewState): Server
 export async function startPreview(): Promise<void> {
   const { session, ...state } = JSON.parse(localStorage.getItem(PREVIEW_STATE_KEY) ?? '{}') as PreviewState;
   const server = connectServer(state);
-  // The demo's server forgets everything on reload, so the phone's storage must too.
+  // The demo's server is reset on reload, so the phone's storage must be too.
   const createStore = state.serverUrl || DEV_SERVER_PORT ? createIndexedDbStore : createMemoryStore;
   const { services, device, disk } = createBrowserServices(
     addSimulatedTime(server, state),

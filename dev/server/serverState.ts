@@ -61,7 +61,7 @@ export interface ServerState {
   events: Map<string, Versioned<ScaffoldEvent>>;
   photoAuthorIds: Map<string, string>;
   photoFilesByKey: Map<string, { siteId: string; bytes: Uint8Array }>;
-  /** The users whose live connections hear "pull" once the current request is answered. */
+  /** The users whose live connections receive "pull" once the current request is answered. */
   changedUserIds: Set<string>;
   sendMail(mail: Mail): void;
 }

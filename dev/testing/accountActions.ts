@@ -1,4 +1,4 @@
-import { getDailyQuestions, getQualifiedSections, type Question } from '@/domain/checklists';
+import { getDailyQuestions, getQualifiedSections } from '@/domain/checklists';
 import { getDefaultDeadline } from '@/domain/inspectionRules';
 import type { ScaffoldOverview } from '@/domain/overview';
 import type { Account } from '@/services/account';
@@ -13,15 +13,12 @@ import { loadSnapshot } from '@/services/overviewService';
 import { importPhoto } from '@/services/photoService';
 import { createScaffold } from '@/services/scaffoldService';
 import { createSite } from '@/services/siteService';
-import type { Answer, NewDefect, NewScaffold, PhotoDeclaration } from '@/types/records';
+import type { NewDefect, NewScaffold, PhotoDeclaration } from '@/types/records';
 
+import { answerYes } from './answers';
 import { TEST_PHOTO_URI } from './testPhoto';
 
 // Each action goes through the app's own services, as the form would.
-
-function answerYes(questions: Question[]): Answer[] {
-  return questions.map(({ key, text }) => ({ key, text, value: 'yes' }));
-}
 
 export async function getScaffoldOverview(account: Account, scaffoldId: string): Promise<ScaffoldOverview> {
   const { sites } = await loadSnapshot(account);

@@ -15,7 +15,7 @@ export class LiveListener {
     });
   }
 
-  /** Waits for a message, then forgets all that have arrived. */
+  /** Waits for a message, then clears the received messages. */
   async expectPull(): Promise<void> {
     await expect.poll(() => this.messages, { intervals: [10, 50] }).toContainEqual({ type: 'pull' });
     this.messages.length = 0;

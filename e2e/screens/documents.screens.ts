@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../pages/controls';
 import { scanCode } from '../pages/documentPages';
 import { openCards } from '../pages/sitePages';
 import { captureScreen, expect, test } from '../support/fixtures';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
 
 async function expectPreview(page: Page, text: string): Promise<void> {
   await expect(page.frameLocator('iframe').getByText(text).first()).toBeVisible();

@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
+import { pressButton } from '../pages/controls';
 import { captureScreen, expect, test } from '../support/fixtures';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name }).last().click();
-}
 
 test('accessibility: settings', async ({ api, openPhone, t }) => {
   const account = await api.createAccount();

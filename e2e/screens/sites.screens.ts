@@ -1,17 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import { buildScaffoldLink } from '@/domain/appLinks';
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
 import type { SyncPage } from '@/types/records';
 
+import { pressButton } from '../pages/controls';
 import { getBanner, getCard, openCards } from '../pages/sitePages';
 import { captureScreen, expect, test } from '../support/fixtures';
 
 const SITE_NAME = 'Schulstraße Neubau';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).last().click();
-}
 
 test('accessibility: sites, scaffolds and their menus', async ({ api, openPhone, t }) => {
   const { page } = await openPhone({ account: await api.signInSampleUser('qualified_person') });

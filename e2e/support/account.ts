@@ -1,4 +1,5 @@
 import { ApiClient } from '@/dev/server/apiClient';
+import { answerYes } from '@/dev/testing/answers';
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
 import { getDailyQuestions, getQualifiedSections } from '@/domain/checklists';
 import type { Clock } from '@/services/device/types';
@@ -18,7 +19,6 @@ import type {
 } from '@/types/records';
 
 import {
-  answerYes,
   buildClosing,
   buildDailyCheck,
   buildEventReport,

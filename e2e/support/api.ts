@@ -36,7 +36,7 @@ export class Api {
     return new Account(await this.client.call('register', { body }), body.password, this.clock);
   }
 
-  /** The sample data end at the real time and are shared by all tests of a run: look, but change nothing. */
+  /** The sample data end at the real time and are shared by all tests of a run: read them, but write nothing. */
   async signInSampleUser(role: Role): Promise<Account> {
     await runWithAdminConnection(async (connection) => {
       // Keeps parallel workers from seeding twice. Closing the connection releases the lock.

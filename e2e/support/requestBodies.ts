@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import pictures from '@/dev/sampleData/pictures/pictures.json';
+import { answerYes } from '@/dev/testing/answers';
 import { toCalendarDate } from '@/domain/calendarDate';
-import { getDailyQuestions, getQualifiedSections, type Question } from '@/domain/checklists';
+import { getDailyQuestions, getQualifiedSections } from '@/domain/checklists';
 import { getDefaultDeadline } from '@/domain/inspectionRules';
 import { getConfiguration } from '@/domain/scaffoldStatus';
 import type {
@@ -54,10 +55,6 @@ export function buildNewScaffold(
     erected_on: toCalendarDate(now),
   };
   return { client_id: randomUUID(), site_id: siteId, ...defaults, ...fields };
-}
-
-export function answerYes(questions: Question[]): Answer[] {
-  return questions.map(({ key, text }) => ({ key, text, value: 'yes' }));
 }
 
 export const DAILY_ANSWERS = answerYes(getDailyQuestions(null, 'en'));
