@@ -30,6 +30,8 @@ export interface Account {
   services: CoreServices;
   database: Database;
   api: AxiosInstance;
+  /** Aborts when the session closes. It is the default signal of `api`. */
+  signal: AbortSignal;
   status: StoreApi<AccountStatus>;
   /** Listeners must not reject. */
   changeListeners: Set<(change: DataChange) => Promise<void> | void>;

@@ -70,6 +70,7 @@ async function openSession(
       signal: abortController.signal,
       onUnauthorized: () => void endSession(account, 'expired').catch(logError),
     }),
+    signal: abortController.signal,
     status: createStore<AccountStatus>(() => ({
       endReason: null,
       isSyncing: false,

@@ -9,7 +9,10 @@ import { listSiteIds } from '@/services/outboxService';
 import { getOwnPhotoPath } from '@/services/photoPaths';
 import type { Schemas } from '@/types/records';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
+import { runUntilBlockIsSaved } from './uploadInterruption';
+
+/** Android applies it to the whole transfer, so it is as long as the server's read timeout. */
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 type RecordMutation = Exclude<Mutation, { kind: 'upload_photo' }>;
 type PhotoMutation = Extract<Mutation, { kind: 'upload_photo' }>;
@@ -54,7 +57,7 @@ async function sendRecord(account: Account, mutation: RecordMutation): Promise<O
   return { records: 'events' in data ? data.events : [data] };
 }
 
-async function sendPhoto(account: Account, mutation: PhotoMutation): Promise<Outcome> {
+async function sendPhoto(account: Account, mutation: PhotoMutation, signal: AbortSignal): Promise<Outcome> {
   const { files } = account.services;
   const path = getOwnPhotoPath(account, mutation.body.client_id, 'full');
   if ((await files.getUri(path)) === null) return { errorCode: 'photo_missing' };
@@ -67,6 +70,7 @@ async function sendPhoto(account: Account, mutation: PhotoMutation): Promise<Out
     // Without the explicit type, axios on Android sends the form URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
+    signal,
   });
   assertReceipt(data, mutation);
   return data.sha256 === (await files.computeSha256(path))
@@ -74,10 +78,11 @@ async function sendPhoto(account: Account, mutation: PhotoMutation): Promise<Out
     : { errorCode: 'photo_mismatch' };
 }
 
-async function sendMutation(account: Account, mutation: Mutation): Promise<Outcome> {
+/** Resolves to null for an upload that was interrupted. */
+async function sendMutation(account: Account, mutation: Mutation): Promise<Outcome | null> {
   try {
     return await (mutation.kind === 'upload_photo'
-      ? sendPhoto(account, mutation)
+      ? runUntilBlockIsSaved(account, (signal) => sendPhoto(account, mutation, signal))
       : sendRecord(account, mutation));
   } catch (error) {
     if (error instanceof ApiError && error.isRefusal) return { errorCode: error.code };
@@ -111,6 +116,7 @@ async function storeOutcome(
 /** Marks the entry as done or failed. Rejects, and leaves it pending, when there was no definite answer. */
 export async function pushEntry(account: Account, entry: OutboxEntry): Promise<void> {
   const outcome = await sendMutation(account, entry.mutation);
+  if (outcome === null) return;
   await commitChange(account, async (transaction) => {
     await storeOutcome(transaction, account, entry, outcome);
     return { siteIds: listSiteIds([entry.mutation]), isUserAction: false };

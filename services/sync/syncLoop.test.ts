@@ -115,7 +115,7 @@ test.each([
   expect(delayMs).toBeLessThanOrEqual(maxDelayMs);
 });
 
-test('sends a new block before the remaining photos', async () => {
+test('sends a new record before the remaining photos', async () => {
   const { foreman, siteId, scaffoldId } = await createSharedSite();
   const { account } = foreman;
   await reportDefect(account, scaffoldId, {
@@ -124,9 +124,27 @@ test('sends a new block before the remaining photos', async () => {
   });
   foreman.interceptor = interceptPath('/photos', async (_request, forward) => {
     foreman.interceptor = null;
-    await reportEvent(account, { siteId, scaffoldIds: [scaffoldId], kind: 'storm', note: null });
+    await reportEvent(account, { siteId, scaffoldIds: [scaffoldId], kind: 'unused_today', note: null });
     void synchronize(account);
     return forward();
+  });
+
+  await synchronizeNow(account);
+
+  expect(foreman.requests.slice(-4)).toEqual(['post /photos', 'post /events', 'get /sync', 'post /photos']);
+});
+
+test('interrupts a stalled upload for a new block, and uploads the photo afterwards', async () => {
+  const { foreman, siteId, scaffoldId } = await createSharedSite();
+  const { account } = foreman;
+  await reportDefect(account, scaffoldId, { color: 'green' });
+  foreman.interceptor = interceptPath('/photos', async (request, forward) => {
+    foreman.interceptor = null;
+    const abortEvent = new Promise((resolve) => request.signal?.addEventListener?.('abort', resolve));
+    await reportEvent(account, { siteId, scaffoldIds: [scaffoldId], kind: 'storm', note: null });
+    void synchronize(account);
+    await abortEvent;
+    return dropRequest(request, forward);
   });
 
   await synchronizeNow(account);

@@ -76,7 +76,7 @@ async function pushDueEntries(account: Account, phase: 'records' | 'photos'): Pr
       // Without a connection each further entry would wait for its own timeout.
       if (!(error instanceof ApiError) || error.status === null || error.status === 401) return errors;
     }
-    // A block that was saved meanwhile must not wait behind the remaining photos.
+    // A record that was saved meanwhile must not wait behind the remaining photos.
     if (phase === 'photos' && state.isRerunRequested) return errors;
   }
 }
