@@ -12,7 +12,7 @@ test('does not count an answer whose question was reworded', () => {
   expect(listAnswers(answers, reworded)).toHaveLength(questions.length - 1);
 });
 
-test('finds the next open question behind the one just answered', () => {
+test('finds the next open question after the one just answered', () => {
   const answers = setAnswers({}, questions.slice(3, 5), 'yes');
 
   expect(findNextOpenQuestion(answers, questions, questions[3]?.key)).toBe(questions[5]);

@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/types/records';
 import { addDays } from './calendarDate';
 import { type DueItem, type DueKind, listDueItems } from './dueItems';
 import type { SiteOverview } from './overview';
+import { compareLabels } from './siteSummary';
 import { compareNames } from './textInput';
 
 export const DUE_PERIODS = ['overdue', 'today', 'upcoming'] as const;
@@ -23,7 +24,7 @@ export function compareDueItems(left: DueItem, right: DueItem): number {
   return (
     KIND_RANK[left.kind] - KIND_RANK[right.kind] ||
     compareNames(left.site.name, right.site.name) ||
-    compareNames(left.overview.scaffold.label, right.overview.scaffold.label)
+    compareLabels(left.overview, right.overview)
   );
 }
 

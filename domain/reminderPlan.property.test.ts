@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/dev/testing/durations';
 import { makeScaffoldRecords, makeSiteOverview } from '@/dev/testing/recordFactories';
 
 import { addDays, getIsoWeekday, listDates, toCalendarDate } from './calendarDate';
@@ -5,7 +6,6 @@ import { getReminderTime, listDeadlines, planReminders, type ReminderSettings } 
 
 const SCAFFOLD_COUNT = 500;
 const SEEDS = Array.from({ length: 25 }, (_, index) => index + 1);
-const DAY_MS = 86_400_000;
 
 /** The Park-Miller generator: the same seed gives the same integers below `limit`. */
 function createRandomInteger(seed: number): (limit: number) => number {

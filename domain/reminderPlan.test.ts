@@ -18,7 +18,7 @@ const ALL_OFF = {
   notify_overdue: false,
 };
 
-function planFor(
+function planScaffoldReminders(
   scaffolds: ScaffoldRecords[],
   settings: Partial<ReminderSettings> = {},
   now = `${TODAY}T12:00`,
@@ -29,7 +29,9 @@ function planFor(
 
 /** Plans one release with only the toggles that `settings` turns on. */
 function planDates(validUntil: string, settings: Partial<ReminderSettings>, now?: string): string[] {
-  return planFor([makeScaffoldRecords(validUntil)], { ...ALL_OFF, ...settings }, now).map(({ date }) => date);
+  return planScaffoldReminders([makeScaffoldRecords(validUntil)], { ...ALL_OFF, ...settings }, now).map(
+    ({ date }) => date,
+  );
 }
 
 describe('toggles', () => {
@@ -88,7 +90,7 @@ describe('deadlines', () => {
   test('joins all that falls on one morning, earliest deadline first', () => {
     const scaffolds = ['2027-01-14', '2027-01-12', '2027-01-11'].map((date) => makeScaffoldRecords(date));
 
-    const reminders = planFor(scaffolds).filter(({ date }) => date === '2027-01-12');
+    const reminders = planScaffoldReminders(scaffolds).filter(({ date }) => date === '2027-01-12');
 
     expect(reminders.map(({ deadlines }) => deadlines.map(({ dueOn }) => dueOn))).toEqual([
       ['2027-01-11', '2027-01-12', '2027-01-14'],
@@ -96,7 +98,7 @@ describe('deadlines', () => {
   });
 
   test('keeps the Monday summary apart from that morning', () => {
-    const reminders = planFor([makeScaffoldRecords('2027-01-11')]).filter(
+    const reminders = planScaffoldReminders([makeScaffoldRecords('2027-01-11')]).filter(
       ({ date }) => date === '2027-01-11',
     );
     expect(reminders.map(({ kind }) => kind)).toEqual(['morning', 'weekly']);
@@ -104,7 +106,10 @@ describe('deadlines', () => {
 
   test("covers a yellow defect's due date", () => {
     const defects = [makeDefect({ color: 'yellow', due_on: '2027-01-13' })];
-    const reminders = planFor([makeScaffoldRecords(null, { defects })], { ...ALL_OFF, notify_due: true });
+    const reminders = planScaffoldReminders([makeScaffoldRecords(null, { defects })], {
+      ...ALL_OFF,
+      notify_due: true,
+    });
     expect(reminders.map(({ date }) => date)).toEqual(['2027-01-13']);
   });
 
@@ -113,6 +118,6 @@ describe('deadlines', () => {
     ['blocked', makeScaffoldRecords('2027-01-14', { defects: [makeDefect({ status: 'closed' })] })],
     ['dismantled', makeScaffoldRecords('2027-01-14', { scaffold: makeScaffold({ dismantled_on: TODAY }) })],
   ])('plans nothing for a scaffold that is %s', (_name, records) => {
-    expect(planFor([records])).toEqual([]);
+    expect(planScaffoldReminders([records])).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import type { ScaffoldType, WidthClass } from '@/types/records';
+import type { Configuration, ScaffoldType, WidthClass } from '@/types/records';
 
 /** The load classes of DIN EN 12811-1, with their uniformly distributed load in kN/m². */
 const MAX_LOAD_BY_CLASS = new Map([
@@ -38,6 +38,11 @@ export function getMaxLoad(scaffoldClass: number): number {
   const maxLoad = MAX_LOAD_BY_CLASS.get(scaffoldClass);
   if (maxLoad === undefined) throw new RangeError(`scaffoldClass must be 1 to 6, got ${scaffoldClass}`);
   return maxLoad;
+}
+
+/** In kN/m². A scaffold without a load of its own has that of its class. */
+export function getPermittedLoad({ scaffold_class, load_kn_m2 }: Configuration): number {
+  return load_kn_m2 ?? getMaxLoad(scaffold_class);
 }
 
 /** Scaffold tags count 1 kN as 100 kg, which errs on the safe side. */

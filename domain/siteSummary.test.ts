@@ -61,7 +61,7 @@ test('merges the segments of a large site by light', async () => {
   ]);
 });
 
-test('sorts scaffolds by light, then by label as people count', async () => {
+test('sorts scaffolds by light, then by label in natural order', async () => {
   const { account, siteId } = await createReleasedSite();
   for (const label of ['Tower 10', 'Tower 2']) await addScaffold(account, { site_id: siteId, label });
 

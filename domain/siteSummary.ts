@@ -27,6 +27,10 @@ function compareLights(left: TrafficLight, right: TrafficLight): number {
   return TRAFFIC_LIGHTS.indexOf(left) - TRAFFIC_LIGHTS.indexOf(right);
 }
 
+export function compareLabels(left: ScaffoldOverview, right: ScaffoldOverview): number {
+  return compareNames(left.scaffold.label, right.scaffold.label);
+}
+
 /** Worst light first, then by name. */
 export function sortSites(sites: SiteOverview[]): SiteOverview[] {
   return [...sites].sort(
@@ -41,7 +45,7 @@ export function sortScaffolds(scaffolds: ScaffoldOverview[]): ScaffoldOverview[]
     (left, right) =>
       compareLights(left.trafficLight, right.trafficLight) ||
       Number(right.status === 'blocked') - Number(left.status === 'blocked') ||
-      compareNames(left.scaffold.label, right.scaffold.label),
+      compareLabels(left, right),
   );
 }
 

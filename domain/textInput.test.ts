@@ -26,7 +26,7 @@ test.each([
   expect(requiredTextSchema.safeParse('🚧'.repeat(count)).success).toBe(isAccepted);
 });
 
-test('orders names as people count', () => {
+test('sorts names in natural order', () => {
   expect(['Haus 10', 'Zaun', 'Haus 2', 'Äußeres'].sort(compareNames)).toEqual([
     'Äußeres',
     'Haus 2',

@@ -1,19 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { CheckPages } from './pages/checkPages';
+import { startTapCounter } from './pages/controls';
 import { getBanner } from './pages/sitePages';
 import { expect, test } from './support/fixtures';
 import { createReleasedScaffold } from './support/releasedScaffold';
 
 test.beforeEach(({ setTime }) => setTime('2027-03-01T07:00+01:00'));
-
-/** Returns the function that reads how often the page has been tapped since. */
-async function countTaps(page: Page): Promise<() => number> {
-  let tapCount = 0;
-  await page.exposeFunction('recordTap', () => (tapCount += 1));
-  await page.evaluate("document.addEventListener('pointerdown', () => recordTap(), true)");
-  return () => tapCount;
-}
 
 test('acceptance 3: a release with the default deadline is valid for seven days', async ({
   api,
@@ -75,7 +66,7 @@ test('tap count: 13 taps from app start to a saved check, and 11 for each furthe
   await account.releaseScaffold(await account.createScaffold(site, { label: 'Stair tower' }));
   const pages = new CheckPages(await openPhone({ account }), t);
   const { page } = pages;
-  const getTapCount = await countTaps(page);
+  const getTapCount = await startTapCounter(page);
 
   // Playwright would scroll by itself, which a user would have to do by hand.
   async function answerWithoutScrolling(): Promise<void> {
@@ -90,11 +81,11 @@ test('tap count: 13 taps from app start to a saved check, and 11 for each furthe
   await pages.getButton('Daily check: North façade').click();
   await answerWithoutScrolling();
   await expect(pages.getText('Scaffold 2 of 2')).toBeVisible();
-  expect(getTapCount()).toBe(13);
+  expect(await getTapCount()).toBe(13);
 
   await answerWithoutScrolling();
   await expect(pages.getText('2 of 2 checked today')).toBeVisible();
-  expect(getTapCount()).toBe(13 + 11);
+  expect(await getTapCount()).toBe(13 + 11);
   await expect
     .poll(async () =>
       (await account.client.call('pullChanges', {})).inspections.filter(({ kind }) => kind === 'daily'),

@@ -2,17 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { DUE_LINK } from '@/domain/appLinks';
 
-import type { Api } from './support/api';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/phone';
-
-async function createRelease(api: Api, validUntil: string) {
-  const account = await api.createAccount();
-  const site = await account.createSite();
-  const scaffold = await account.createScaffold(site);
-  await account.releaseScaffold(scaffold, { next_deadline: validUntil });
-  return { account, site, scaffold };
-}
+import { createReleasedScaffold } from './support/releasedScaffold';
 
 async function waitForSchedule(phone: Phone): Promise<void> {
   await expect.poll(async () => (await phone.getRecords()).scheduledNotifications).not.toEqual([]);
@@ -25,7 +17,7 @@ test('acceptance 8: a reminder at 07:00 names the scaffold and the date', async 
   openPhone,
   setTime,
 }) => {
-  const { account } = await createRelease(api, '2027-03-04');
+  const { account } = await createReleasedScaffold(api, { next_deadline: '2027-03-04' });
   await account.client.call('editProfile', { body: { client_id: randomUUID(), notify_lead_days: 1 } });
   const phone = await openPhone({ account });
   await waitForSchedule(phone);
@@ -44,7 +36,7 @@ test('acceptance 8: a reminder at 07:00 names the scaffold and the date', async 
 });
 
 test('opens the scaffold when its reminder is tapped', async ({ api, openPhone, setTime }) => {
-  const phone = await openPhone(await createRelease(api, '2027-03-03'));
+  const phone = await openPhone(await createReleasedScaffold(api, { next_deadline: '2027-03-03' }));
   await waitForSchedule(phone);
   await setTime('2027-03-03T07:00+01:00');
 
@@ -57,7 +49,7 @@ test('opens the Due list from a cold start by a reminder of several scaffolds', 
   api,
   openPhone,
 }) => {
-  const { account, site } = await createRelease(api, '2027-03-10');
+  const { account, site } = await createReleasedScaffold(api, { next_deadline: '2027-03-10' });
   await account.releaseScaffold(await account.createScaffold(site, { label: 'Stair tower' }));
   const phone = await openPhone({ account });
   await waitForSchedule(phone);
@@ -70,7 +62,7 @@ test('opens the Due list from a cold start by a reminder of several scaffolds', 
 });
 
 test('resumes reminders when they are allowed in the system settings', async ({ api, openPhone }) => {
-  const { account } = await createRelease(api, '2027-03-10');
+  const { account } = await createReleasedScaffold(api, { next_deadline: '2027-03-10' });
   const phone = await openPhone({
     account,
     settings: { notificationPermission: 'denied', initialUrl: DUE_LINK },
@@ -85,7 +77,7 @@ test('resumes reminders when they are allowed in the system settings', async ({ 
 });
 
 test('opens the scaffold from its row in the Due list', async ({ api, openPhone }) => {
-  const { account } = await createRelease(api, '2027-03-05');
+  const { account } = await createReleasedScaffold(api, { next_deadline: '2027-03-05' });
   const { page } = await openPhone({ account, settings: { initialUrl: DUE_LINK } });
 
   await page.getByRole('button', { name: /North façade.*Fri 05\.03\./ }).click();

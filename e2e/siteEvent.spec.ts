@@ -1,6 +1,7 @@
 import { listMails } from '@/dev/server/mailFiles';
 
 import { CheckPages } from './pages/checkPages';
+import { startTapCounter } from './pages/controls';
 import { getBanner, getCard, openCards } from './pages/sitePages';
 import type { Account } from './support/account';
 import type { Api } from './support/api';
@@ -23,17 +24,13 @@ async function createReleasedSite(api: Api) {
 
 /** Starts on Site detail, and resolves to the count of taps that the page received. */
 async function reportStorm({ page }: Phone): Promise<number> {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
+  const getTapCount = await startTapCounter(page);
   await page.getByRole('button', { name: 'Report event' }).click();
   await page.getByRole('radio', { name: 'Storm' }).click();
   await page.getByRole('button', { name: 'Block 5 scaffolds' }).click();
   await page.getByRole('button', { name: 'Block now' }).click();
   await page.getByText('5 scaffolds blocked', { exact: true }).waitFor();
-  return counter.evaluate((state) => state.tapCount);
+  return getTapCount();
 }
 
 async function listBlockMails({ profile }: Account): Promise<string[]> {

@@ -1,5 +1,6 @@
 import { addScaffold, createSite, getBanner, getCard, openCards } from './pages/sitePages';
 import { expect, test } from './support/fixtures';
+import { createReleasedScaffold } from './support/releasedScaffold';
 
 const SITE_NAME = 'Schulstraße Neubau';
 const LABEL = 'North façade';
@@ -49,8 +50,7 @@ test('acceptance 4: a foreman has no "Qualified inspection" button', async ({ ap
 });
 
 test('a second browser with the same account sees the same status', async ({ api, openPhone }) => {
-  const account = await api.createAccount();
-  await account.releaseScaffold(await account.createScaffold(await account.createSite()));
+  const { account } = await createReleasedScaffold(api);
   const { email } = account.profile;
   const session = await api.client.call('login', { body: { email, password: account.password } });
   const { page } = await openPhone({ account });
@@ -77,9 +77,7 @@ test('a scaffold turns to "Do not use" at midnight with the app open', async ({
   setTime,
 }) => {
   await setTime('2027-03-01T09:00+01:00');
-  const account = await api.createAccount();
-  const scaffold = await account.createScaffold(await account.createSite());
-  await account.releaseScaffold(scaffold, { next_deadline: '2027-03-01' });
+  const { account } = await createReleasedScaffold(api, { next_deadline: '2027-03-01' });
   const phone = await openPhone({ account });
   await openCards(phone.page, SITE_NAME, LABEL);
   await phone.goOffline();
@@ -94,8 +92,7 @@ test('a scaffold turns to "Do not use" at midnight with the app open', async ({
 
 test('a scaffold reads "Do not use" on foreground after days asleep', async ({ api, openPhone, setTime }) => {
   await setTime('2027-03-01T09:00+01:00');
-  const account = await api.createAccount();
-  await account.releaseScaffold(await account.createScaffold(await account.createSite()));
+  const { account } = await createReleasedScaffold(api);
   const phone = await openPhone({ account });
   await openCards(phone.page, SITE_NAME, LABEL);
   await expect(getBanner(phone.page)).toContainText('Released until 08.03.2027');
@@ -111,9 +108,7 @@ test('a scaffold reads "Do not use" on foreground after days asleep', async ({ a
 });
 
 test('the history loads older entries while it is scrolled', async ({ api, openPhone }) => {
-  const account = await api.createAccount();
-  const scaffold = await account.createScaffold(await account.createSite());
-  await account.releaseScaffold(scaffold);
+  const { account, scaffold } = await createReleasedScaffold(api);
   for (let index = 0; index < 70; index += 1) await account.createDailyCheck(scaffold);
   const { page } = await openPhone({ account });
   await openCards(page, SITE_NAME, LABEL);

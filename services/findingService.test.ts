@@ -34,7 +34,7 @@ async function startCheck() {
   return { account, target: { siteId, scaffoldId, finding }, readAnswers };
 }
 
-test('stores the answer with the defect, without any help from the screen', async () => {
+test('stores the answer together with its defect', async () => {
   const { account, target, readAnswers } = await startCheck();
 
   await saveNewDefect(account, target, MINOR_DEFECT);
@@ -45,7 +45,7 @@ test('stores the answer with the defect, without any help from the screen', asyn
   });
 });
 
-test('leaves the draft of another check alone', async () => {
+test('does not change the draft of another check', async () => {
   const { account, target, readAnswers } = await startCheck();
   const finding = { ...target.finding, inspectionId: account.services.createUuid() };
 

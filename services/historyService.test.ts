@@ -1,12 +1,11 @@
 import { checkScaffold, reportDefect } from '@/dev/testing/accountActions';
+import { MINUTE_MS } from '@/dev/testing/durations';
 import { createSharedSite } from '@/dev/testing/testPhone';
 
 import { closeDefect } from './defectService';
 import { reportEvent } from './eventService';
 import { loadHistory } from './historyService';
 import { synchronizeNow } from './sync/syncLoop';
-
-const MINUTE_MS = 60_000;
 
 /** Records a release, a defect, a check, an event and the defect's closing, one minute apart. */
 async function createHistory() {

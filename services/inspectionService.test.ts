@@ -1,4 +1,10 @@
-import { getScaffoldOverview, refuseRelease, releaseScaffold } from '@/dev/testing/accountActions';
+import {
+  getScaffoldOverview,
+  getScaffoldStatus,
+  refuseRelease,
+  releaseScaffold,
+} from '@/dev/testing/accountActions';
+import { HOUR_MS } from '@/dev/testing/durations';
 import {
   createSharedSite,
   interceptPath,
@@ -9,8 +15,6 @@ import {
 
 import { synchronizeNow } from './sync/syncLoop';
 
-const HOUR_MS = 3_600_000;
-
 async function createSiteWithTwoInspectors() {
   const { inspector, foreman: colleague, siteId, scaffoldId } = await createSharedSite();
   await setMemberRole(inspector, siteId, colleague, 'qualified_person');
@@ -20,10 +24,6 @@ async function createSiteWithTwoInspectors() {
 function advanceClocksByOneHour(first: TestPhone, second: TestPhone): void {
   for (const clock of [first.server.clock, first.services.clock, second.services.clock])
     clock.advance(HOUR_MS);
-}
-
-async function getStatus(phone: TestPhone, scaffoldId: string) {
-  return (await getScaffoldOverview(phone.account, scaffoldId)).status;
 }
 
 test('keeps a later "not released" above an offline release from a slow clock', async () => {
@@ -37,7 +37,7 @@ test('keeps a later "not released" above an offline release from a slow clock', 
 
   await synchronizeNow(inspector.account);
 
-  expect(await getStatus(inspector, scaffoldId)).toBe('erected_not_released');
+  expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('erected_not_released');
 });
 
 test('keeps a pulled "not released" above an unsent release from a fast clock', async () => {
@@ -51,7 +51,7 @@ test('keeps a pulled "not released" above an unsent release from a fast clock', 
 
   await synchronizeNow(inspector.account);
 
-  expect(await getStatus(inspector, scaffoldId)).toBe('erected_not_released');
+  expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('erected_not_released');
 });
 
 test('counts an unsent release from a slow clock after a "not released" that its author knew', async () => {
@@ -62,7 +62,7 @@ test('counts an unsent release from a slow clock after a "not released" that its
 
   await releaseScaffold(inspector.account, scaffoldId);
 
-  expect(await getStatus(inspector, scaffoldId)).toBe('released');
+  expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('released');
 });
 
 test('stores a different result that is saved under the id of an earlier inspection', async () => {

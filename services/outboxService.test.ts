@@ -1,4 +1,4 @@
-import { addScaffold, checkScaffold, getScaffoldOverview, reportDefect } from '@/dev/testing/accountActions';
+import { addScaffold, checkScaffold, getScaffoldStatus, reportDefect } from '@/dev/testing/accountActions';
 import { createSharedSite, createTestPhone, interceptPath, replyWith } from '@/dev/testing/testPhone';
 import { countOutboxItems } from '@/domain/mutations';
 
@@ -68,7 +68,7 @@ test('does not discard a pending entry', async () => {
 
   await discardOutboxItem(foreman.account, defectId);
 
-  expect((await getScaffoldOverview(foreman.account, scaffoldId)).status).toBe('blocked');
+  expect(await getScaffoldStatus(foreman.account, scaffoldId)).toBe('blocked');
 });
 
 test('names a full disk as the cause of a failed save', async () => {

@@ -2,10 +2,12 @@ import {
   addScaffold,
   checkScaffold,
   getScaffoldOverview,
+  getScaffoldStatus,
   refuseRelease,
   releaseScaffold,
   reportDefect,
 } from '@/dev/testing/accountActions';
+import { DAY_MS, HOUR_MS } from '@/dev/testing/durations';
 import { createSharedSite, createTestPhone, interceptPath, replyWith } from '@/dev/testing/testPhone';
 
 import { closeDefect } from './defectService';
@@ -14,7 +16,6 @@ import { editScaffold } from './scaffoldService';
 import { editSite } from './siteService';
 import { synchronizeNow } from './sync/syncLoop';
 
-const DAY_MS = 86_400_000;
 const refusal = replyWith(403, { code: 'forbidden' });
 
 test('blocks before the red defect is sent', async () => {
@@ -36,7 +37,7 @@ test('does not count a failed release', async () => {
 
   await synchronizeNow(phone.account);
 
-  expect((await getScaffoldOverview(phone.account, scaffoldId)).status).toBe('erected_not_released');
+  expect(await getScaffoldStatus(phone.account, scaffoldId)).toBe('erected_not_released');
 });
 
 test('keeps a failed "not released" in force', async () => {
@@ -75,7 +76,7 @@ test('keeps a storm that an offline release never saw', async () => {
 
   await synchronizeNow(inspector.account);
 
-  expect((await getScaffoldOverview(inspector.account, scaffoldId)).status).toBe('blocked');
+  expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('blocked');
 });
 
 test("carries the previous inspection's acknowledgements forward", async () => {
@@ -85,23 +86,23 @@ test("carries the previous inspection's acknowledgements forward", async () => {
 
   await releaseScaffold(inspector.account, scaffoldId, { tickedBlockIds: [] });
 
-  expect((await getScaffoldOverview(inspector.account, scaffoldId)).status).toBe('released');
+  expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('released');
 });
 
 test('lets the later inspection decide after the clock was set back', async () => {
   const { inspector, scaffoldId } = await createSharedSite();
-  inspector.services.clock.advance(-3_600_000);
+  inspector.services.clock.advance(-HOUR_MS);
   await refuseRelease(inspector.account, scaffoldId);
 
   await synchronizeNow(inspector.account);
 
-  expect((await getScaffoldOverview(inspector.account, scaffoldId)).status).toBe('erected_not_released');
+  expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('erected_not_released');
 });
 
 test('keeps an unsent "not released" above an earlier release that the server shifted', async () => {
   const phone = await createTestPhone();
   const { scaffoldId } = await addScaffold(phone.account);
-  phone.services.clock.advance(-3_600_000);
+  phone.services.clock.advance(-HOUR_MS);
   await releaseScaffold(phone.account, scaffoldId);
   await refuseRelease(phone.account, scaffoldId);
   phone.interceptor = interceptPath('/inspections', (_request, forward) => {
@@ -111,7 +112,7 @@ test('keeps an unsent "not released" above an earlier release that the server sh
 
   await synchronizeNow(phone.account);
 
-  expect((await getScaffoldOverview(phone.account, scaffoldId)).status).toBe('erected_not_released');
+  expect(await getScaffoldStatus(phone.account, scaffoldId)).toBe('erected_not_released');
 });
 
 test('stays overdue when the clock is set back', async () => {
@@ -120,7 +121,7 @@ test('stays overdue when the clock is set back', async () => {
 
   await synchronizeNow(foreman.account);
 
-  expect((await getScaffoldOverview(foreman.account, scaffoldId)).status).toBe('overdue');
+  expect(await getScaffoldStatus(foreman.account, scaffoldId)).toBe('overdue');
 });
 
 test('ends the release with an unsent change of the configuration', async () => {

@@ -1,4 +1,5 @@
 import { reportDefect, takePhoto } from '@/dev/testing/accountActions';
+import { DAY_MS } from '@/dev/testing/durations';
 import { createSharedSite, createTestPhone, removeMember, replyWith } from '@/dev/testing/testPhone';
 import { TEST_PHOTO_URI } from '@/dev/testing/testPhoto';
 
@@ -9,8 +10,6 @@ import { getCachedPhotoPath } from './photoPaths';
 import { fetchPhotoPath, findPhotoPath, importPhoto } from './photoService';
 import { cleanUpStorage } from './storageCleanup';
 import { synchronizeNow } from './sync/syncLoop';
-
-const DAY_MS = 86_400_000;
 
 async function createPhotoOfAnotherMember() {
   const site = await createSharedSite();
@@ -40,7 +39,7 @@ test("downloads another member's photo once, on demand", async () => {
   expect(foreman.requests.filter((request) => request.startsWith('get /photos'))).toHaveLength(1);
 });
 
-test('does not take a login page for a photo', async () => {
+test('rejects a login page as the reply to a download', async () => {
   const { foreman, photo } = await createPhotoOfAnotherMember();
   foreman.interceptor = replyWith(200, new ArrayBuffer(8));
 

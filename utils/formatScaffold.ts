@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { DisplayStatus, ScaffoldFields } from '@/domain/overview';
-import { convertToKilogramsPerSquareMetre, getMaxLoad } from '@/domain/scaffoldClasses';
+import { convertToKilogramsPerSquareMetre, getPermittedLoad } from '@/domain/scaffoldClasses';
 import type { Configuration } from '@/types/records';
 
 import { formatDecimal, joinDetails } from './formatText';
@@ -14,10 +14,10 @@ export function formatKilograms(loadKnM2: number): string {
   return `${convertToKilogramsPerSquareMetre(loadKnM2)} kg/m²`;
 }
 
-/** Returns "Load class 3 · 200 kg/m² · W06". A scaffold without a load of its own has that of its class. */
+/** Returns "Load class 3 · 200 kg/m² · W06". */
 export function formatConfiguration(t: TFunction, configuration: Configuration): string {
-  const { scaffold_class, load_kn_m2, width_class } = configuration;
-  const load = formatKilograms(load_kn_m2 ?? getMaxLoad(scaffold_class));
+  const { scaffold_class, width_class } = configuration;
+  const load = formatKilograms(getPermittedLoad(configuration));
   return joinDetails(`${t('terms.loadClass')} ${scaffold_class}`, load, width_class);
 }
 

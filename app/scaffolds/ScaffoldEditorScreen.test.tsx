@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getScaffoldOverview } from '@/dev/testing/accountActions';
+import { getScaffoldStatus } from '@/dev/testing/accountActions';
 import { fillFields, pressControl } from '@/dev/testing/formActions';
 import {
   createReleasedDevice,
@@ -90,7 +90,7 @@ test('saves nothing when the warning is cancelled', async () => {
   await pressControl('Cancel');
 
   await screen.findByRole('button', { name: 'Save scaffold', busy: false });
-  expect((await getScaffoldOverview(account, scaffoldId)).status).toBe('released');
+  expect(await getScaffoldStatus(account, scaffoldId)).toBe('released');
 });
 
 test('names the scaffold limit before anything is typed', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addScaffold, getScaffoldOverview } from '@/dev/testing/accountActions';
+import { addScaffold, getScaffoldStatus } from '@/dev/testing/accountActions';
 import { fillFields, pressControl } from '@/dev/testing/formActions';
 import {
   createReleasedDevice,
@@ -54,7 +54,7 @@ test('leaves a deselected scaffold released', async () => {
   await pressControl('Block now');
 
   await screen.findByRole('button', { name: /^Stair tower · Blocked/ });
-  expect((await getScaffoldOverview(account, scaffoldId)).status).toBe('released');
+  expect(await getScaffoldStatus(account, scaffoldId)).toBe('released');
 });
 
 test('asks what happened', async () => {

@@ -1,6 +1,6 @@
 import { getDailyQuestions, getQualifiedSections } from '@/domain/checklists';
 import { getDefaultDeadline } from '@/domain/inspectionRules';
-import type { ScaffoldOverview } from '@/domain/overview';
+import type { DisplayStatus, ScaffoldOverview } from '@/domain/overview';
 import type { Account } from '@/services/account';
 import { saveDefect } from '@/services/defectService';
 import {
@@ -25,6 +25,10 @@ export async function getScaffoldOverview(account: Account, scaffoldId: string):
   const overview = sites.flatMap((site) => site.scaffolds).find(({ scaffold }) => scaffold.id === scaffoldId);
   if (!overview) throw new Error(`account ${account.id} has no scaffold ${scaffoldId}`);
   return overview;
+}
+
+export async function getScaffoldStatus(account: Account, scaffoldId: string): Promise<DisplayStatus> {
+  return (await getScaffoldOverview(account, scaffoldId)).status;
 }
 
 /** Creates "North façade", on a new site "Schulstraße Neubau" unless `fields` has a `site_id`. */

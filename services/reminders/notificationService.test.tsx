@@ -40,7 +40,7 @@ test.each([
   );
 });
 
-test('words a yellow defect as a defect', async () => {
+test('uses the defect texts for a yellow defect', async () => {
   await reportDefect(phone.account, scaffoldId, { color: 'yellow', due_on: '2027-01-12', photos: [] });
   expect((await updateSchedule(phone))[0]).toMatchObject({
     title: 'Defect due today',

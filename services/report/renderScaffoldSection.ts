@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getMaxLoad } from '@/domain/scaffoldClasses';
+import { getPermittedLoad } from '@/domain/scaffoldClasses';
 import { hasInspections, type OpeningRelease, type ScaffoldReport } from '@/domain/scaffoldReport';
 import { formatDate } from '@/utils/formatDate';
 import { formatConfiguration, formatKilograms, formatKilonewtons } from '@/utils/formatScaffold';
@@ -34,7 +34,7 @@ function renderOpeningRelease(t: TFunction, release: OpeningRelease | null): Htm
 
 function renderScaffoldData(t: TFunction, { overview, openingRelease }: ScaffoldReport): Html {
   const { scaffold } = overview;
-  const load = scaffold.load_kn_m2 ?? getMaxLoad(scaffold.scaffold_class);
+  const load = getPermittedLoad(scaffold);
   const loadClass = joinDetails(
     String(scaffold.scaffold_class),
     `${formatKilonewtons(t, load)} (${formatKilograms(load)})`,

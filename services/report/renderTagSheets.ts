@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ScaffoldFields, ScaffoldOverview } from '@/domain/overview';
-import { getMaxLoad } from '@/domain/scaffoldClasses';
+import { getPermittedLoad } from '@/domain/scaffoldClasses';
 import { formatDate } from '@/utils/formatDate';
 import { formatKilograms, formatKilonewtons } from '@/utils/formatScaffold';
 
@@ -54,7 +54,7 @@ function renderLimits(limits: Limit[]): Html[] {
 }
 
 function renderClassRow(t: TFunction, scaffold: ScaffoldFields): Html {
-  const load = scaffold.load_kn_m2 ?? getMaxLoad(scaffold.scaffold_class);
+  const load = getPermittedLoad(scaffold);
   return html`<tr>
     ${renderTagField(t('terms.loadClass'), html`<div class="figure">${scaffold.scaffold_class}</div>`)}
     ${renderTagField(

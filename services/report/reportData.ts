@@ -2,7 +2,7 @@ import { getInstantDate } from '@/domain/calendarDate';
 import { buildSiteOverview } from '@/domain/overview';
 import type { DateRange } from '@/domain/reportRange';
 import { buildScaffoldReport, type ScaffoldReport } from '@/domain/scaffoldReport';
-import { compareNames } from '@/domain/textInput';
+import { compareLabels } from '@/domain/siteSummary';
 import { type Account, getCurrentInstant } from '@/services/account';
 import type { Transaction } from '@/services/database/database';
 import { readPullState } from '@/services/database/pullState';
@@ -68,7 +68,7 @@ async function selectScaffoldReports(
   if (!records?.isDownloaded) throw new Error(`site ${siteId} is not completely downloaded`);
 
   const { site, scaffolds } = buildSiteOverview(records, today);
-  scaffolds.sort((left, right) => compareNames(left.scaffold.label, right.scaffold.label));
+  scaffolds.sort(compareLabels);
   const reports: ScaffoldReport[] = [];
   for (const overview of scaffolds) {
     const { id } = overview.scaffold;

@@ -6,6 +6,7 @@ import {
   reportDefect,
   takePhoto,
 } from '@/dev/testing/accountActions';
+import { HOUR_MS } from '@/dev/testing/durations';
 import {
   createSharedSite,
   createTestPhone,
@@ -22,7 +23,6 @@ import type { Language } from '@/types/records';
 import { buildReport, REPORT_LIMITS, ReportTooLargeError } from './reportService';
 
 const RANGE = { from: '2027-01-01', to: '2027-01-31' };
-const HOUR_MS = 60 * 60 * 1000;
 
 async function exportReport({ account }: TestPhone, siteId: string, language: Language = 'en') {
   const document = await buildReport(account, {
@@ -173,7 +173,7 @@ describe('photos', () => {
     expect(requestParams).toEqual([{ thumbnail: true }, { thumbnail: true }]);
   });
 
-  test('gives up downloading after the first network error', async () => {
+  test('stops downloading after the first network error', async () => {
     const { inspector, siteId } = await createSiteWithRemotePhotos();
     inspector.interceptor = dropRequest;
 

@@ -1,6 +1,5 @@
 import type { SiteOverview } from '@/domain/overview';
-import { isStanding } from '@/domain/siteSummary';
-import { compareNames } from '@/domain/textInput';
+import { compareLabels, isStanding } from '@/domain/siteSummary';
 import { joinDetails } from '@/utils/formatText';
 
 import { buildFileName, type DocumentLocale, type PrintDocument, renderDocument } from './printDocument';
@@ -24,7 +23,7 @@ export function buildTags({ site, scaffolds }: SiteOverview, request: TagRequest
   const { t, language, scaffoldId, printedAt } = request;
   const overviews = scaffolds
     .filter((overview) => isStanding(overview) && (!scaffoldId || overview.scaffold.id === scaffoldId))
-    .sort((left, right) => compareNames(left.scaffold.label, right.scaffold.label));
+    .sort(compareLabels);
 
   const context = { t, site, printedAt };
   const sheets = overviews.flatMap((overview) =>

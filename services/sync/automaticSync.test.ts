@@ -1,4 +1,4 @@
-import { getScaffoldOverview, reportDefect } from '@/dev/testing/accountActions';
+import { getScaffoldStatus, reportDefect } from '@/dev/testing/accountActions';
 import { createSharedSite, dropRequest, type TestPhone } from '@/dev/testing/testPhone';
 import { listOutboxEntries } from '@/services/outboxService';
 
@@ -26,7 +26,7 @@ test("pulls another member's block when the server announces it", async () => {
   await synchronizeNow(inspector.account);
   await jest.advanceTimersByTimeAsync(10);
 
-  expect((await getScaffoldOverview(foreman.account, scaffoldId)).status).toBe('blocked');
+  expect(await getScaffoldStatus(foreman.account, scaffoldId)).toBe('blocked');
 });
 
 test('retries by itself after a network error', async () => {
@@ -42,7 +42,15 @@ test('retries by itself after a network error', async () => {
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
 });
 
-test('connects the WebSocket again after it closes, without the token in the URL', async () => {
+test('opens the WebSocket without the token in the URL', async () => {
+  const { foreman } = await createSharedSite();
+  const openSocket = jest.spyOn(foreman.services.server, 'openSocket');
+  await startSyncing(foreman);
+
+  expect(openSocket.mock.calls.map(([url]) => url)).toEqual(['wss://in-memory.invalid/live']);
+});
+
+test('connects the WebSocket again after it closes', async () => {
   const { foreman } = await createSharedSite();
   const openSocket = jest.spyOn(foreman.services.server, 'openSocket');
   await startSyncing(foreman);

@@ -70,7 +70,7 @@ test('joins the scaffolds of one storm in one notification', async () => {
   ]);
 });
 
-test('stays silent about a block that arrived with the app open', async () => {
+test('sends no notification for a block that arrived with the app open', async () => {
   const { account, services } = foreman;
   await reportDefect(inspector.account, scaffoldId);
   await synchronizeNow(inspector.account);

@@ -1,4 +1,5 @@
 import { addScaffold, checkScaffold, getScaffoldOverview, reportDefect } from '@/dev/testing/accountActions';
+import { HOUR_MS } from '@/dev/testing/durations';
 import {
   createSharedSite,
   createTestPhone,
@@ -147,7 +148,7 @@ test('queues sent entries again when the epoch changes', async () => {
 
 test("reports the device clock's offset", async () => {
   const { account, services } = await createTestPhone();
-  services.clock.advance(3_600_000);
+  services.clock.advance(HOUR_MS);
 
   await pullChanges(account);
 

@@ -1,4 +1,5 @@
 import { addScaffold, checkScaffold, reportDefect, takePhoto } from '@/dev/testing/accountActions';
+import { HOUR_MS } from '@/dev/testing/durations';
 import {
   createSharedSite,
   createTestPhone,
@@ -86,7 +87,7 @@ test('ends the back-off when the clock is set back', async () => {
   await synchronize(foreman.account);
   foreman.interceptor = null;
 
-  foreman.services.clock.advance(-60 * 60 * 1000);
+  foreman.services.clock.advance(-HOUR_MS);
   await synchronize(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
