@@ -21,6 +21,24 @@ async function waitForServerProfile({ user }: TestDevice, expected: Partial<Prof
   await waitFor(async () => expect(await user.api.call('getProfile', {})).toMatchObject(expected));
 }
 
+describe('location', () => {
+  test('confirms that checks get a position', async () => {
+    await openSettings();
+
+    await pressControl(/Allow location/);
+
+    expect(await screen.findByText('Your checks are saved with their position.')).toBeOnTheScreen();
+  });
+
+  test('offers the system settings when access is denied', async () => {
+    await openSettings(await createTestDevice('foreman', { locationPermission: 'denied' }));
+
+    await pressControl(/Allow location/);
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+});
+
 describe('notifications', () => {
   test.each([
     ['Weekly summary', 'notify_weekly'],

@@ -5,6 +5,7 @@ import appConfig from '@/app.json';
 import { TabHeader } from '@/components/navigation/TabHeader';
 import { DeletionRow } from '@/components/settings/DeletionRow';
 import { LanguageRow } from '@/components/settings/LanguageRow';
+import { LocationRow } from '@/components/settings/LocationRow';
 import { NotificationSettings } from '@/components/settings/NotificationSettings';
 import { OpenDeletionCard } from '@/components/settings/OpenDeletionCard';
 import { ProfileCard } from '@/components/settings/ProfileCard';
@@ -35,6 +36,7 @@ export function SettingsScreen() {
           title={t('settings.template.title')}
           onPress={() => navigation.navigate('TemplateSites')}
         />
+        <LocationRow />
         <LanguageRow />
       </ListGroup>
 

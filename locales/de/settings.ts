@@ -24,6 +24,13 @@ export const settings: typeof english = {
     block: 'Bei einer Sperrung',
     blockDetail: 'Durch andere auf Ihren Baustellen',
   },
+  location: {
+    title: 'Standort erlauben',
+    detail: 'Belegt, wo kontrolliert wurde',
+    allowed: 'Ihre Kontrollen werden mit Standort gespeichert.',
+    unavailable:
+      'Der Zugriff ist erlaubt, aber es wurde kein Standort gefunden. Prüfen Sie, ob die Ortung eingeschaltet ist.',
+  },
   language: { title: 'Sprache', device: 'Wie das Telefon' },
   password: {
     change: 'Passwort ändern',

@@ -22,6 +22,12 @@ export const settings = {
     block: 'When a scaffold is blocked',
     blockDetail: 'By someone else on your sites',
   },
+  location: {
+    title: 'Allow location',
+    detail: 'Records where each check was made',
+    allowed: 'Your checks are saved with their position.',
+    unavailable: 'Access is allowed, but no position was found. Check that location is turned on.',
+  },
   language: { title: 'Language', device: 'Same as the phone' },
   password: {
     change: 'Change password',

@@ -59,6 +59,14 @@ describe('getRecentPosition', () => {
     expect(await locationProvider.getRecentPosition()).toEqual({ lat: 48.78, lng: 9.18 });
   });
 
+  test('waits for a fix when no recent position is known', async () => {
+    library.hasServicesEnabledAsync.mockResolvedValue(true);
+    library.getLastKnownPositionAsync.mockResolvedValue(null);
+    library.getCurrentPositionAsync.mockResolvedValue(POSITION);
+
+    expect(await locationProvider.getRecentPosition()).toEqual({ lat: 48.78, lng: 9.18 });
+  });
+
   test('never prompts', async () => {
     setPermission(false);
 

@@ -12,10 +12,10 @@ function toCoordinates({ coords }: Location.LocationObject): Coordinates {
 }
 
 /** expo-location has no timeout, and rejects when location is switched off. Both resolve to null here. */
-function waitForPosition(): Promise<Location.LocationObject | null> {
+function waitForPosition(mayShowUserSettingsDialog: boolean): Promise<Location.LocationObject | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, mayShowUserSettingsDialog })
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });
@@ -25,13 +25,15 @@ export const locationProvider: LocationProvider = {
   async requestPosition() {
     const permission = await Location.requestForegroundPermissionsAsync();
     if (!permission.granted) return { status: 'denied' };
-    const position = await waitForPosition();
+    const position = await waitForPosition(true);
     return position ? { status: 'found', coordinates: toCoordinates(position) } : { status: 'unavailable' };
   },
   async getRecentPosition() {
     const permission = await Location.getForegroundPermissionsAsync();
     if (!permission.granted || !(await Location.hasServicesEnabledAsync())) return null;
-    const position = await Location.getLastKnownPositionAsync({ maxAge: RECENT_POSITION_MAX_AGE_MS });
+    const position =
+      (await Location.getLastKnownPositionAsync({ maxAge: RECENT_POSITION_MAX_AGE_MS })) ??
+      (await waitForPosition(false));
     return position && toCoordinates(position);
   },
 };

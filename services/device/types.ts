@@ -77,7 +77,7 @@ export type LocationResult =
 export interface LocationProvider {
   /** Asks for permission when needed, then waits a bounded time for a position. */
   requestPosition(): Promise<LocationResult>;
-  /** Never prompts and never waits for a fix; resolves to null without permission or a recent position. */
+  /** Never prompts. Waits a bounded time when no recent position is known; resolves to null without permission or fix. */
   getRecentPosition(): Promise<Coordinates | null>;
 }
 
