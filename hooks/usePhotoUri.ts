@@ -8,6 +8,8 @@ import { useIsOffline } from './useSyncStatus';
 
 export type PhotoUriState = { phase: 'loading' | 'unavailable' } | { phase: 'loaded'; uri: string };
 
+type PhotoResult = Pick<PhotoReference, 'id' | 'upload_state'> & { uri: string | null };
+
 /** Downloads another member's photo on demand, and tries again when the connection returns. */
 export function usePhotoUri(
   { id, object_key, upload_state }: PhotoReference,
@@ -15,15 +17,15 @@ export function usePhotoUri(
 ): PhotoUriState {
   const account = useAccount();
   const isOffline = useIsOffline();
-  const [result, setResult] = useState<{ id: string; uri: string | null } | null>(null);
+  const [result, setResult] = useState<PhotoResult | null>(null);
 
   useEffect(() => {
     let isCurrent = true;
     fetchPhotoPath(account, { id, object_key, upload_state }, size)
       .then((path) => (path === null ? null : account.services.files.getUri(path)))
       .then(
-        (uri) => isCurrent && setResult({ id, uri }),
-        () => isCurrent && setResult({ id, uri: null }),
+        (uri) => isCurrent && setResult({ id, upload_state, uri }),
+        () => isCurrent && setResult({ id, upload_state, uri: null }),
       );
     return () => {
       isCurrent = false;
@@ -31,5 +33,7 @@ export function usePhotoUri(
   }, [account, id, object_key, upload_state, size, isOffline]);
 
   if (result?.id !== id) return { phase: 'loading' };
-  return result.uri === null ? { phase: 'unavailable' } : { phase: 'loaded', uri: result.uri };
+  if (result.uri !== null) return { phase: 'loaded', uri: result.uri };
+  // A photo that was missing before its upload is being fetched again.
+  return { phase: result.upload_state === upload_state ? 'unavailable' : 'loading' };
 }
