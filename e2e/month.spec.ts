@@ -105,7 +105,9 @@ test('a month on one site, in all three roles', async ({ api, browser, openPhone
     await foreman.confirmDialog('Transfer ownership');
     await manager.pressButtons('Team');
     await manager.page.getByRole('button', { name: inspector.name }).click();
-    await manager.pressButtons('Remove from team', 'Remove', 'Back');
+    await manager.pressButtons('Remove from team');
+    await expect(manager.getText('No qualified person is left')).toBeVisible();
+    await manager.pressButtons('Remove', 'Back');
     await expect(inspector.getText(t('sync.unavailable.title'))).toBeVisible();
   });
 

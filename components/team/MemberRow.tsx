@@ -14,7 +14,7 @@ import { useAction } from '@/hooks/useAction';
 import { useSitePermissions } from '@/hooks/useSnapshot';
 import { changeMemberRole, removeMember, transferOwnership } from '@/services/teamService';
 import type { Role, Site, SiteMember } from '@/types/records';
-import { joinDetails } from '@/utils/formatText';
+import { joinDetails, joinLines } from '@/utils/formatText';
 
 type MemberRowProps = { site: Site; member: SiteMember };
 
@@ -49,11 +49,13 @@ export function MemberRow({ site, member }: MemberRowProps) {
   }
 
   function handleRemove(): void {
+    const inspectors = site.members.filter(({ role }) => role === 'qualified_person');
+    const isOnlyInspector = member.role === 'qualified_person' && inspectors.length === 1;
     void runAction({
       confirmation: {
         icon: 'person-remove-outline',
         title: t('team.remove.title', { name }),
-        message: t('team.remove.message'),
+        message: joinLines(t('team.remove.message'), isOnlyInspector ? t('team.remove.onlyInspector') : null),
         confirmLabel: t('common.remove'),
         isDestructive: true,
       },

@@ -24,6 +24,7 @@ export const team: typeof english = {
     title: '{{name}} entfernen?',
     message:
       'Die Baustelle verschwindet vom Telefon dieser Person. Ihre Kontrollen und Prüfungen bleiben erhalten.',
+    onlyInspector: 'Danach gibt es keine befähigte Person mehr, die Gerüste freigibt.',
     done: '{{name}} wurde entfernt',
   },
   leave: {

@@ -21,6 +21,7 @@ export const team = {
     action: 'Remove from team',
     title: 'Remove {{name}}?',
     message: 'The site disappears from their phone. Their checks and inspections stay on record.',
+    onlyInspector: 'No qualified person is left to release scaffolds.',
     done: '{{name}} was removed',
   },
   leave: {
