@@ -36,7 +36,7 @@ export const DEFECT_APPEARANCE: Record<DefectColor, Appearance> = {
 
 export const RESULT_APPEARANCE: Record<InspectionResult, Appearance> = {
   ok: TRAFFIC_LIGHT_APPEARANCE.green,
-  defects: { tone: 'red', icon: 'close' },
+  defects: TRAFFIC_LIGHT_APPEARANCE.yellow,
   released: { tone: 'green', icon: 'ribbon' },
   conditional: { tone: 'green', icon: 'ribbon' },
   not_released: TRAFFIC_LIGHT_APPEARANCE.red,

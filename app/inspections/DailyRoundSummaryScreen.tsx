@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { RoundSummaryRow } from '@/components/inspections/RoundSummaryRow';
 import { DetailHeader } from '@/components/navigation/DetailHeader';
@@ -29,11 +30,14 @@ export function DailyRoundSummaryScreen({ route, navigation }: ScreenProps<'Dail
       header={<DetailHeader title={t('inspections.round.title')} subtitle={siteOverview.site.name} />}
       footer={<Footer primary={<Button label={t('common.done')} onPress={() => navigation.goBack()} />} />}
     >
-      <EmptyState
-        illustration={ILLUSTRATIONS[outcome]}
-        title={t(`inspections.round.outcome.${outcome}`, { count: outcomeCount })}
-        message={t('inspections.round.checkedCount', { value: checkedCount, total: scaffolds.length })}
-      />
+      {/* Keeps the empty state from growing and pushing the list to the bottom. */}
+      <View>
+        <EmptyState
+          illustration={ILLUSTRATIONS[outcome]}
+          title={t(`inspections.round.outcome.${outcome}`, { count: outcomeCount })}
+          message={t('inspections.round.checkedCount', { value: checkedCount, total: scaffolds.length })}
+        />
+      </View>
       <ListGroup>
         {scaffolds.map((overview) => (
           <RoundSummaryRow key={overview.scaffold.id} overview={overview} />
