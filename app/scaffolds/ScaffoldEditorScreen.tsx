@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { type FieldErrors, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,7 @@ import { ErectorFields } from '@/components/scaffolds/ErectorFields';
 import { ScaffoldDetailFields } from '@/components/scaffolds/ScaffoldDetailFields';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useAccount } from '@/contexts/AccountContext';
 import { MAX_SCAFFOLD_COUNT } from '@/domain/limits';
@@ -27,6 +27,7 @@ import {
 import { isSameConfiguration } from '@/domain/scaffoldStatus';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormScroll } from '@/hooks/useFormScroll';
 import { useScaffold, useSite, useToday } from '@/hooks/useSnapshot';
 import { createScaffold, editScaffold } from '@/services/scaffoldService';
 import type { ConfirmOptions } from '@/stores/feedbackStore';
@@ -60,7 +61,7 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
   const account = useAccount();
   const today = useToday();
   const { runAction } = useAction();
-  const scrollRef = useRef<FormScrollRef>(null);
+  const { scrollRef, scrollToTop } = useFormScroll();
   // Changes are measured against the scaffold as it was opened, so that a save keeps what others edit meanwhile.
   const [openedScaffold] = useState(overview?.scaffold ?? null);
   const form = useForm({
@@ -102,7 +103,7 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
 
   // An invalid text field is focused by the form, but the class buttons cannot take the focus.
   function revealClassError(errors: FieldErrors<ScaffoldFormInput>) {
-    if (errors.scaffold_class) scrollRef.current?.scrollTo({ y: 0 });
+    if (errors.scaffold_class) scrollToTop();
   }
 
   return (

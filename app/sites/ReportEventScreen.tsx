@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { type EventFormInput, type EventFormOutput, eventFormSchema } from '@/domain/eventForm';
@@ -18,6 +17,7 @@ import type { SiteOverview } from '@/domain/overview';
 import { isStanding, sortScaffolds } from '@/domain/siteSummary';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFormScroll } from '@/hooks/useFormScroll';
 import { useSite, useToday } from '@/hooks/useSnapshot';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { reportEvent } from '@/services/eventService';
@@ -48,7 +48,7 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
   const today = useToday();
   const isOffline = useIsOffline();
   const { runAction } = useAction();
-  const scrollRef = useRef<FormScrollRef>(null);
+  const { scrollRef, scrollToTop, scrollToEnd } = useFormScroll();
 
   const standing = sortScaffolds(scaffolds.filter(isStanding));
   const preselected = standing.filter(
@@ -87,8 +87,8 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
 
   // The form focuses an invalid note, but the two choices cannot take the focus.
   function revealError(errors: FieldErrors<EventFormInput>) {
-    if (errors.kind) scrollRef.current?.scrollTo({ y: 0 });
-    else if (errors.scaffoldIds) scrollRef.current?.scrollToEnd();
+    if (errors.kind) scrollToTop();
+    else if (errors.scaffoldIds) scrollToEnd();
   }
 
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import { type FieldErrors, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import { FormHeader } from '@/components/navigation/FormHeader';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Finding } from '@/domain/checklistDraft';
@@ -16,6 +15,7 @@ import type { DefectValues } from '@/domain/defectForm';
 import { MAX_DEFECT_PHOTO_COUNT } from '@/domain/limits';
 import type { ScaffoldOverview } from '@/domain/overview';
 import { useDefectForm } from '@/hooks/useDefectForm';
+import { useFormScroll } from '@/hooks/useFormScroll';
 import { joinDetails } from '@/utils/formatText';
 import { playErrorHaptic } from '@/utils/haptics';
 
@@ -31,7 +31,7 @@ type DefectFormProps = {
 export function DefectForm({ overview: { scaffold, openDefects }, finding, storedDraft }: DefectFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scrollRef = useRef<FormScrollRef>(null);
+  const { scrollRef, scrollToEnd } = useFormScroll();
   const { form, color, photos, picker, updatePhotos, saveDefect, saveBlock, saveLink } = useDefectForm(
     scaffold.site_id,
     storedDraft,
@@ -42,7 +42,7 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
     isRed && photos.length === 0 && (photoError !== undefined || picker.deniedSource !== null);
 
   function scrollToPhotos(): void {
-    if (!form.getFieldState('description').invalid) scrollRef.current?.scrollToEnd();
+    if (!form.getFieldState('description').invalid) scrollToEnd();
   }
 
   function showErrors(errors: FieldErrors<DefectValues>): void {

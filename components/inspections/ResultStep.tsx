@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
-import { FormScreen, type FormScrollRef } from '@/components/ui/FormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import type { ScaffoldOverview } from '@/domain/overview';
 import type { QualifiedDraft, ResultValues } from '@/domain/qualifiedInspection';
 import type { Checklist } from '@/hooks/useChecklist';
+import { useFormScroll } from '@/hooks/useFormScroll';
 import { type Decision, useResultForm } from '@/hooks/useResultForm';
 import { formatDateTime } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
@@ -32,7 +33,7 @@ type ResultStepProps = {
 export function ResultStep({ overview, checklist, onSign, children }: ResultStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const scrollRef = useRef<FormScrollRef>(null);
+  const { scrollRef, scrollToTop, scrollToEnd } = useFormScroll();
   const { form, restriction, blocks, hasBlocks, result, reason, deadline, buildDecision } = useResultForm(
     overview,
     checklist,
@@ -43,7 +44,7 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
 
   function showErrors(errors: FieldErrors<ResultValues>): void {
     playErrorHaptic();
-    if (errors.result || errors.tickedBlockIds || errors.deadline) scrollRef.current?.scrollTo({ y: 0 });
+    if (errors.result || errors.tickedBlockIds || errors.deadline) scrollToTop();
     else form.setFocus(errors.remarks ? 'remarks' : 'signatureName');
   }
 
@@ -112,7 +113,7 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
             value={result}
             onChange={(value) => {
               field.onChange(value);
-              if (!hasBlocks) scrollRef.current?.scrollToEnd();
+              if (!hasBlocks) scrollToEnd();
             }}
             error={fieldState.error?.message}
           />

@@ -11,15 +11,13 @@ import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useContentStyle } from '@/hooks/useContentStyle';
 
-export type FormScrollRef = KeyboardAwareScrollViewRef;
-
 type FormScreenProps = {
   header?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
   /** Drawn behind the scrolling content. */
   background?: ReactNode;
-  scrollRef?: Ref<FormScrollRef>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
 };
 
