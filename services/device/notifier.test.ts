@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
+import appConfig from '@/app.json';
+
 import { createNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => ({
@@ -77,4 +79,8 @@ test.each([
   library.getPermissionsAsync.mockResolvedValue(response);
 
   expect(await createNotifier().permission()).toBe(expectedPermission);
+});
+
+test('declares exact alarms, without which Android delivers 07:00 late', () => {
+  expect(appConfig.expo.android.permissions).toContain('android.permission.SCHEDULE_EXACT_ALARM');
 });
