@@ -13,6 +13,14 @@ import (
 	"standfest/server/internal/domain"
 )
 
+// completeUploadStatement marks a pending photo as uploaded and re-versions its defect.
+const completeUploadStatement = `
+WITH photo AS (
+  UPDATE photos SET upload_state = 'uploaded', object_key = ?, sha256 = ?
+  WHERE id = ? AND defect_id = ? AND author_id = ? AND upload_state = 'pending' RETURNING defect_id
+)
+UPDATE defects SET version = ? WHERE id = (SELECT defect_id FROM photo)`
+
 // Photo is declared with its defect or closing, and gets ObjectKey and SHA256 when its bytes arrive.
 type Photo struct {
 	ID              uuid.UUID
@@ -87,21 +95,21 @@ func loadDeclaredPhoto(db *gorm.DB, upload PhotoUpload) (Photo, error) {
 // CompletePhotoUpload records a file that is already durable. The same bytes again are a repeat.
 func (s *Store) CompletePhotoUpload(ctx context.Context, upload PhotoUpload, objectKey, sha256 string) (PushResult, error) {
 	err := s.runMemberTransaction(ctx, locateDefect(upload.DefectID), upload.AuthorID, func(tx *SiteTransaction) error {
+		update := tx.db.Exec(completeUploadStatement, objectKey, sha256, upload.PhotoID, upload.DefectID, upload.AuthorID, tx.Version)
+		if update.Error != nil {
+			return fmt.Errorf("update photo %s: %w", upload.PhotoID, update.Error)
+		}
+		if update.RowsAffected == 1 {
+			return nil
+		}
 		photo, err := loadDeclaredPhoto(tx.db, upload)
 		if err != nil {
 			return err
 		}
-		if photo.SHA256 != nil && *photo.SHA256 == sha256 {
-			return errRepeatedPush
-		}
-		if photo.SHA256 != nil {
+		if getOrDefault(photo.SHA256, "") != sha256 {
 			return domain.Errorf(domain.CodeClientIDConflict, "photo %s was uploaded with different content", photo.ID)
 		}
-		changes := columnChanges{"upload_state": api.PhotoUploadStateUploaded, "object_key": objectKey, "sha256": sha256}
-		if err := tx.db.Model(&photo).UpdateColumns(changes).Error; err != nil {
-			return fmt.Errorf("update photo %s: %w", photo.ID, err)
-		}
-		return tx.updateRow(&Defect{}, upload.DefectID, columnChanges{})
+		return errRepeatedPush
 	})
 	return s.completePush(ctx, err, selectDocument("photo_documents", upload.PhotoID))
 }
