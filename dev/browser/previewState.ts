@@ -3,6 +3,7 @@ import type { DeviceControls } from '@/dev/standIns/recordingServices';
 import type { Schemas } from '@/types/records';
 
 export const PREVIEW_STATE_KEY = 'standfest-preview';
+export const DATABASE_LOAD_MEASURE = 'standfest-database-load';
 
 /** Kept in localStorage, so that it outlives a reload and a scenario can write it before the first start. */
 export interface PreviewState {
@@ -14,6 +15,8 @@ export interface PreviewState {
   isOffline?: boolean;
   /** When set, requests carry `X-Simulated-Time`: the browser's time plus this offset. */
   serverClockOffsetMs?: number;
+  /** For the benchmark. A phone does not copy its whole database on a commit, so only `saveDatabases` does that. */
+  isTimed?: boolean;
 }
 
 /** `window.standfest`, for scenarios and for the browser's console. */
@@ -22,6 +25,7 @@ export interface PreviewHandle extends DeviceControls {
   setServerClockOffset(offsetMs: number): void;
   /** Runs what the system's background task would run. */
   runBackgroundSync(): Promise<void>;
+  saveDatabases(): Promise<void>;
 }
 
 declare global {

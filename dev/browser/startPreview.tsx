@@ -40,7 +40,7 @@ export async function startPreview(): Promise<void> {
   const server = connectServer(state);
   // The demo's server is reset on reload, so the phone's storage must be too.
   const createStore = state.serverUrl || DEV_SERVER_PORT ? createIndexedDbStore : createMemoryStore;
-  const { services, device, disk } = createBrowserServices(
+  const { services, device, disk, databases } = createBrowserServices(
     addSimulatedTime(server, state),
     state,
     createStore,
@@ -73,5 +73,6 @@ export async function startPreview(): Promise<void> {
       state.serverClockOffsetMs = offsetMs;
     },
     runBackgroundSync: () => runBackgroundSync(services),
+    saveDatabases: databases.saveSnapshots,
   };
 }

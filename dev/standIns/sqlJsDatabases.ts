@@ -66,17 +66,26 @@ function createConnection(database: Database, disk: Disk, saveCommitted: () => P
   };
 }
 
-/** A database outlives its connections. With `snapshots` it is also saved after each commit. */
+export interface SqlJsDatabases extends DatabaseFiles {
+  saveSnapshots(): Promise<void>;
+}
+
+/** A database outlives its connections. With `snapshots` it is also saved, by default after each commit. */
 export function createSqlJsDatabases(
   loadSqlJs: () => Promise<SqlJsStatic>,
   disk: Disk,
   snapshots?: KeyValueStore<Uint8Array>,
-): DatabaseFiles {
+  isSavedOnCommit = true,
+): SqlJsDatabases {
   const databases = new Map<string, Promise<Database>>();
 
   async function loadDatabase(name: string): Promise<Database> {
     const sqlJs = await loadSqlJs();
     return new sqlJs.Database(await snapshots?.get(name));
+  }
+
+  async function saveSnapshot(name: string, database: Database): Promise<void> {
+    if (snapshots && !isInTransaction(database)) await snapshots.set(name, exportDatabase(database));
   }
 
   return {
@@ -85,8 +94,11 @@ export function createSqlJsDatabases(
       databases.set(name, loading);
       const database = await loading;
       return createConnection(database, disk, async () => {
-        if (snapshots && !isInTransaction(database)) await snapshots.set(name, exportDatabase(database));
+        if (isSavedOnCommit) await saveSnapshot(name, database);
       });
+    },
+    async saveSnapshots() {
+      for (const [name, loading] of databases) await saveSnapshot(name, await loading);
     },
     exists: async (name) => databases.has(name) || (await snapshots?.get(name)) !== undefined,
   };

@@ -26,6 +26,8 @@ export interface PhoneOptions {
   isOffline?: boolean;
   /** For a test that runs a server of its own. */
   serverUrl?: string;
+  /** For the benchmark: keeps the browser's own timers and frames, and saves the database only on request. */
+  isTimed?: boolean;
 }
 
 /** The app in a browser context of its own, with its own storage and clock. */
@@ -44,6 +46,7 @@ export class Phone {
       session: options.account?.session,
       settings: options.settings,
       isOffline: options.isOffline,
+      isTimed: options.isTimed,
       serverClockOffsetMs: simulatedTime ? 0 : undefined,
     };
     const localStorage = [{ name: PREVIEW_STATE_KEY, value: JSON.stringify(state) }];
@@ -53,7 +56,7 @@ export class Phone {
       ...(options.colorScheme && { colorScheme: options.colorScheme }),
       ...(options.width && { viewport: { width: options.width, height: SCREEN_HEIGHT } }),
     });
-    await context.clock.install({ time: simulatedTime ?? new Date() });
+    if (!options.isTimed) await context.clock.install({ time: simulatedTime ?? new Date() });
     return new Phone(await context.newPage());
   }
 
