@@ -47,6 +47,21 @@ test('saves one check on a double tap', async () => {
   expect(await listChecks()).toHaveLength(1);
 });
 
+test('renders only the tapped question again', async () => {
+  await openCheck();
+  await answerQuestions(1, 1, 'Yes');
+  // React keeps an element's props object until it renders that element again.
+  const listRowProps = () => screen.getAllByLabelText(/^\d+\. /).map((row) => row.props);
+  const previousProps = listRowProps();
+
+  await answerQuestions(3, 3, 'Yes');
+
+  const renderedNumbers = listRowProps().flatMap((props, index) =>
+    props === previousProps[index] ? [] : index + 1,
+  );
+  expect(renderedNumbers).toEqual([3]);
+});
+
 test('refuses a check of only "N/A"', async () => {
   await openCheck();
   await answerQuestions(1, 10, 'N/A');

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { findAnswer } from '@/domain/checklistDraft';
 import type { Question } from '@/domain/checklists';
 import type { Checklist } from '@/hooks/useChecklist';
@@ -10,8 +12,15 @@ type QuestionListProps = {
   questions: Question[];
 };
 
+/** These fill the screen. The others are rendered once it is shown. */
+const INITIAL_QUESTION_COUNT = 5;
+
 export function QuestionList({ checklist, questions }: QuestionListProps) {
-  return questions.map((question) => (
+  const renderedCount = useDeferredValue(checklist.questions.length, INITIAL_QUESTION_COUNT);
+  const renderedQuestions = questions.filter(
+    (question) => checklist.questions.indexOf(question) < renderedCount,
+  );
+  return renderedQuestions.map((question) => (
     <QuestionCard
       key={question.key}
       question={question}

@@ -18,7 +18,7 @@ type CardSectionListProps<Item> = {
   footer?: ReactElement;
 };
 
-const INITIAL_CARD_COUNT = 7;
+const INITIAL_CARD_COUNT = 5;
 
 /** A virtualised page of cards with pull to refresh. */
 export function CardSectionList<Item>({
