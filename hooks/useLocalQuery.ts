@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { Account } from '@/services/account';
+import { reuseIfEqual } from '@/utils/structuralEquality';
 
 import { useSnapshot } from './useSnapshot';
 
@@ -12,7 +13,7 @@ export type Query<Data> = QueryState<Data> & { retry(): void };
 
 /**
  * Reads SQLite, and again whenever `load` or a record of `siteId` (of any site when it is omitted) changes.
- * The previous data stays during a reload. Wrap `load` in `useCallback`.
+ * The previous data stays during a reload. Wrap `load` in `useCallback`, and let it resolve to JSON values.
  */
 export function useLocalQuery<Data>(load: (account: Account) => Promise<Data>, siteId?: string): Query<Data> {
   const account = useAccount();
@@ -25,7 +26,7 @@ export function useLocalQuery<Data>(load: (account: Account) => Promise<Data>, s
   useEffect(() => {
     let isCurrent = true;
     load(account).then(
-      (data) => isCurrent && setState({ phase: 'loaded', data }),
+      (data) => isCurrent && setState((previous) => reuseIfEqual(previous, { phase: 'loaded', data })),
       (error: unknown) => isCurrent && setState({ phase: 'failed', error }),
     );
     return () => {

@@ -12,6 +12,7 @@ import { createSharedSite, createTestPhone, interceptPath, replyWith } from '@/d
 
 import { closeDefect } from './defectService';
 import { reportEvent } from './eventService';
+import { loadSnapshot, readSnapshot } from './overviewService';
 import { editScaffold } from './scaffoldService';
 import { editSite } from './siteService';
 import { synchronizeNow } from './sync/syncLoop';
@@ -153,4 +154,19 @@ test("does not count yesterday's check for today", async () => {
   foreman.services.clock.advance(DAY_MS);
 
   expect((await getScaffoldOverview(foreman.account, scaffoldId)).todayCheck).toBe('due');
+});
+
+test('keeps the identity of a scaffold that did not change', async () => {
+  const { account } = await createTestPhone();
+  const { siteId } = await addScaffold(account);
+  const previous = await loadSnapshot(account);
+  await editSite(account, siteId, { name: 'Rathaus' });
+
+  const current = await account.database.read((transaction) =>
+    readSnapshot(transaction, account, previous, [siteId]),
+  );
+
+  expect(current.sites[0]?.site.name).toBe('Rathaus');
+  expect(current.sites[0]?.scaffolds).toHaveLength(1);
+  expect(current.sites[0]?.scaffolds[0]).toBe(previous.sites[0]?.scaffolds[0]);
 });

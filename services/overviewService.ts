@@ -2,6 +2,7 @@ import { resolveToday } from '@/domain/calendarDate';
 import type { OutboxEntry } from '@/domain/mutations';
 import { buildSiteOverview, type SiteOverview } from '@/domain/overview';
 import type { CalendarDate, Profile } from '@/types/records';
+import { reuseIfEqual } from '@/utils/structuralEquality';
 
 import type { Account, DataChange } from './account';
 import type { Transaction } from './database/database';
@@ -34,6 +35,18 @@ async function readSites(
   return siteRecords.map((records) => buildSiteOverview(records, today));
 }
 
+/** Lets memoised rows skip a render. The overview itself stays new, which tells `useLocalQuery` to read again. */
+function reuseUnchangedParts(previous: SiteOverview | undefined, current: SiteOverview): SiteOverview {
+  const previousById = new Map(previous?.scaffolds.map((overview) => [overview.scaffold.id, overview]));
+  return {
+    ...current,
+    site: reuseIfEqual(previous?.site, current.site),
+    scaffolds: current.scaffolds.map((overview) =>
+      reuseIfEqual(previousById.get(overview.scaffold.id), overview),
+    ),
+  };
+}
+
 async function refreshSites(
   transaction: Transaction,
   previous: Snapshot,
@@ -41,8 +54,13 @@ async function refreshSites(
 ): Promise<SiteOverview[]> {
   if (siteIds.length === 0) return previous.sites;
   const changedIds = new Set(siteIds);
+  const previousById = new Map(previous.sites.map((overview) => [overview.site.id, overview]));
   const unchangedSites = previous.sites.filter(({ site }) => !changedIds.has(site.id));
-  return [...unchangedSites, ...(await readSites(transaction, previous.today, siteIds))];
+  const changedSites = await readSites(transaction, previous.today, siteIds);
+  return [
+    ...unchangedSites,
+    ...changedSites.map((overview) => reuseUnchangedParts(previousById.get(overview.site.id), overview)),
+  ];
 }
 
 /** With `previous`, only `changedSiteIds` are read again, and other sites keep their identity. Sites are unordered. */
@@ -58,11 +76,11 @@ export async function readSnapshot(
   return {
     today,
     lastSyncedAt,
-    profile: await getRecord(transaction, 'profiles', account.id),
+    profile: reuseIfEqual(previous?.profile, await getRecord(transaction, 'profiles', account.id)),
     sites: isIncremental
       ? await refreshSites(transaction, previous, changedSiteIds)
       : await readSites(transaction, today),
-    outbox: await listUnsentEntries(transaction),
+    outbox: reuseIfEqual(previous?.outbox, await listUnsentEntries(transaction)),
   };
 }
 

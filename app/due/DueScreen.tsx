@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
@@ -16,8 +15,7 @@ import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
-import type { DueItem } from '@/domain/dueItems';
-import { DUE_PERIODS, groupDueItems, listRoundScaffoldIds } from '@/domain/dueSections';
+import { DUE_PERIODS, groupDueItems } from '@/domain/dueSections';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useSites, useToday } from '@/hooks/useSnapshot';
 import { useRefresh } from '@/hooks/useSyncStatus';
@@ -25,7 +23,6 @@ import { useNotificationStore } from '@/stores/notificationStore';
 
 export function DueScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const contentStyle = useContentStyle();
   const { isRefreshing, onRefresh } = useRefresh();
   const isPermissionDenied = useNotificationStore((state) => state.permission === 'denied');
@@ -37,21 +34,13 @@ export function DueScreen() {
   );
   const hasItems = sections.length > 0;
 
-  function startCheck(item: DueItem): void {
-    const scaffoldIds = listRoundScaffoldIds(itemsByPeriod.today, item);
-    navigation.navigate('DailyCheck', {
-      scaffoldId: item.overview.scaffold.id,
-      roundScaffoldIds: scaffoldIds.length > 1 ? scaffoldIds : undefined,
-    });
-  }
-
   return (
     <Screen header={<TabHeader />} isScrollable={false}>
       <SectionList
         sections={sections}
         contentContainerStyle={contentStyle}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
+        initialNumToRender={8}
         windowSize={7}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
@@ -73,7 +62,7 @@ export function DueScreen() {
         )}
         renderItem={({ item, index, section }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <DueRow item={item} today={today} onStartCheck={startCheck} />
+            <DueRow item={item} today={today} />
           </ListGroupItem>
         )}
       />

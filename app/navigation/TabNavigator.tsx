@@ -1,5 +1,4 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +8,7 @@ import { SitesScreen } from '@/app/sites/SitesScreen';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { typography } from '@/constants/theme';
 import { countDueItems } from '@/domain/dueItems';
-import { useSites, useToday } from '@/hooks/useSnapshot';
+import { useSnapshot } from '@/hooks/useSnapshot';
 import { useTheme } from '@/hooks/useTheme';
 import type { TabParamList } from '@/types/navigation';
 
@@ -32,11 +31,8 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const insets = useSafeAreaInsets();
-  const sites = useSites();
-  const today = useToday();
-  const dueCount = useMemo(
-    () => sites.reduce((sum, site) => sum + countDueItems(site, today), 0),
-    [sites, today],
+  const dueCount = useSnapshot(({ sites, today }) =>
+    sites.reduce((sum, site) => sum + countDueItems(site, today), 0),
   );
   const dueBadge = dueCount > 0 && {
     tabBarBadge: dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCount,

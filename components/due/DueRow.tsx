@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { type Appearance, DEFECT_APPEARANCE } from '@/constants/statusAppearance';
+import { useAccountContext } from '@/contexts/AccountContext';
 import { countDaysBetween } from '@/domain/calendarDate';
 import type { DueItem } from '@/domain/dueItems';
+import { groupDueItems, listRoundScaffoldIds } from '@/domain/dueSections';
 import type { CalendarDate } from '@/types/records';
 import { formatShortDate } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
 
-type DueRowProps = { item: DueItem; today: CalendarDate; onStartCheck: (item: DueItem) => void };
+type DueRowProps = { item: DueItem; today: CalendarDate };
 
 function getAppearance({ kind, overview }: DueItem): Appearance {
   if (kind === 'daily_check') return { icon: 'checkbox-outline', tone: 'accent' };
@@ -31,7 +35,37 @@ function formatTask(t: TFunction, { kind, overview }: DueItem): string | null {
   return t(`due.task.${kind}`);
 }
 
-export function DueRow({ item, today, onStartCheck }: DueRowProps) {
+function StartCheckButton({ item, today }: DueRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { snapshotStore } = useAccountContext();
+  const { id: scaffoldId, label } = item.overview.scaffold;
+
+  // Reads the other due checks at the tap, since a subscription would render every row on every change.
+  function startCheck(): void {
+    const sites = snapshotStore.getState().snapshot?.sites ?? [];
+    const scaffoldIds = listRoundScaffoldIds(groupDueItems(sites, today).today, item);
+    navigation.navigate('DailyCheck', {
+      scaffoldId,
+      roundScaffoldIds: scaffoldIds.length > 1 ? scaffoldIds : undefined,
+    });
+  }
+
+  return (
+    <PillButton
+      label={t('due.startCheck')}
+      aria-label={`${t('terms.inspectionKind.daily')}: ${label}`}
+      onPress={startCheck}
+    />
+  );
+}
+
+/** Items are built anew for each snapshot, from parts that keep their identity. */
+function hasEqualProps(previous: DueRowProps, next: DueRowProps): boolean {
+  return previous.today === next.today && shallow(previous.item, next.item);
+}
+
+export const DueRow = memo(function DueRow({ item, today }: DueRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: scaffoldId, label } = item.overview.scaffold;
@@ -52,15 +86,7 @@ export function DueRow({ item, today, onStartCheck }: DueRowProps) {
       value={item.dueOn > today ? formatShortDate(t, item.dueOn) : undefined}
       trailing={renderTrailing()}
       onPress={() => navigation.navigate('ScaffoldDetail', { scaffoldId })}
-      action={
-        item.kind === 'daily_check' && (
-          <PillButton
-            label={t('due.startCheck')}
-            aria-label={`${t('terms.inspectionKind.daily')}: ${label}`}
-            onPress={() => onStartCheck(item)}
-          />
-        )
-      }
+      action={item.kind === 'daily_check' && <StartCheckButton item={item} today={today} />}
     >
       {item.defect && (
         <Text variant="small" numberOfLines={2}>
@@ -69,4 +95,4 @@ export function DueRow({ item, today, onStartCheck }: DueRowProps) {
       )}
     </ListRow>
   );
-}
+}, hasEqualProps);

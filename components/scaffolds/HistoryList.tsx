@@ -23,7 +23,7 @@ type HistoryListProps = {
   children: ReactNode;
 };
 
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 3;
 
 export function HistoryList({ scaffold, isDownloaded, children }: HistoryListProps) {
   const { t } = useTranslation();

@@ -18,6 +18,7 @@ import type { HistoryEntry } from '@/services/historyService';
 import type { Inspection } from '@/types/records';
 import { formatRelativeDateTime } from '@/utils/formatDate';
 import { joinDetails, joinLines } from '@/utils/formatText';
+import { hasEqualJson } from '@/utils/structuralEquality';
 
 type Description = Appearance & {
   title: string;
@@ -68,6 +69,7 @@ function describeEntry(t: TFunction, { kind, record }: HistoryEntry): Descriptio
   }
 }
 
+/** Each reading of the history creates new entries, so they are compared by value. */
 export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -102,4 +104,4 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
       )}
     </ListRow>
   );
-});
+}, hasEqualJson);
