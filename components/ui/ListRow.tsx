@@ -35,7 +35,12 @@ export function ListRow({
   ...contentProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
-  const mainStyle = [rowStyles.row, styles.main, { flexBasis: MIN_MAIN_WIDTH * fontScale }];
+  const mainStyle = [
+    rowStyles.row,
+    styles.main,
+    !!action && styles.mainBesideAction,
+    { flexBasis: MIN_MAIN_WIDTH * fontScale },
+  ];
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const isValueInline = fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
   const details =
@@ -78,6 +83,7 @@ export function ListRow({
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   main: { flexGrow: 1, flexShrink: 1 },
+  mainBesideAction: { paddingRight: spacing.xs },
   value: { maxWidth: '45%' },
   action: { paddingRight: sizes.cardPadding, paddingVertical: spacing.sm },
 });
