@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -49,4 +49,20 @@ test('resolves a cancelled dialog to false', async () => {
   await pressButtons('Menu', 'Archive', 'Cancel');
 
   expect(await screen.findByRole('status', { name: 'Kept' })).toBeOnTheScreen();
+});
+
+test('dismisses a toast on the next touch', () => {
+  act(() => showToast('Saved'));
+
+  fireEvent(screen.getByText('Menu'), 'startShouldSetResponderCapture');
+
+  expect(screen.queryByRole('status')).toBeNull();
+});
+
+test('keeps an error toast through the next touch', () => {
+  act(() => showToast('Not saved', 'error'));
+
+  fireEvent(screen.getByText('Menu'), 'startShouldSetResponderCapture');
+
+  expect(screen.getByRole('status', { name: 'Not saved' })).toBeOnTheScreen();
 });
