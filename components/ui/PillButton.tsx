@@ -46,7 +46,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: sizes.cardPadding,
     borderWidth: 1,
     borderColor: colors.primary,
     borderRadius: radius.round,
