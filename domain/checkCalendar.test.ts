@@ -36,8 +36,14 @@ test('shows today as due, and requires nothing of later days', () => {
   expect(listStates({ today: TUESDAY })).toEqual(['missed', 'due', 'not_required', 'not_required']);
 });
 
-test('shows nothing as due on an archived site', () => {
-  expect(listStates({ today: MONDAY, site: makeSite({ archived: true }) })[0]).toBe('not_required');
+test('requires no check from the day on which the site was archived', () => {
+  const site = makeSite({ archived: true, archived_at: `${TUESDAY}T15:00:00Z` });
+  expect(listStates({ site, today: THURSDAY })).toEqual([
+    'missed',
+    'not_required',
+    'not_required',
+    'not_required',
+  ]);
 });
 
 test('requires checks only on working days', () => {

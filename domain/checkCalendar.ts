@@ -20,7 +20,7 @@ export interface CheckHistory<Row extends InspectionHeader = InspectionHeader> {
 }
 
 export interface CheckCalendarInput<Row extends InspectionHeader> extends CheckHistory<Row> {
-  site: WorkingDayRules & Pick<Site, 'archived'>;
+  site: WorkingDayRules & Pick<Site, 'archived_at'>;
   scaffold: ScaffoldFields;
   today: CalendarDate;
 }
@@ -58,8 +58,9 @@ function deriveDayState(
   if (day.unusedEvent) return 'unused';
   if (day.date > input.today || !day.isWorkingDay || !wasReleasedAtEndOfDay(input, day.date))
     return 'not_required';
-  if (day.date < input.today) return 'missed';
-  return input.site.archived ? 'not_required' : 'due';
+  const { archived_at } = input.site;
+  if (archived_at !== null && day.date >= getInstantDate(archived_at)) return 'not_required';
+  return day.date < input.today ? 'missed' : 'due';
 }
 
 /** Returns one entry per date, both ends included. A day is missed when it ended with its check still due. */

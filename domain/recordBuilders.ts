@@ -13,6 +13,7 @@ import type {
   Scaffold,
   ScaffoldEvent,
   Site,
+  SiteEdit,
 } from '@/types/records';
 
 // These functions predict the record that the server stores for a request, so that the phone can show it offline.
@@ -33,6 +34,7 @@ export function buildSite({ client_id, ...fields }: NewSite, author: Author, cre
     daily_template: null,
     owner_id: author.id,
     archived: false,
+    archived_at: null,
     members: [
       {
         user_id: author.id,
@@ -156,6 +158,11 @@ export function applyEdit<Row extends object>(
 ): Row {
   const { client_id: _clientId, ...changes } = edit;
   return { ...record, ...changes };
+}
+
+export function applySiteEdit(site: Site, edit: SiteEdit, editedAt: string): Site {
+  const edited = applyEdit(site, edit);
+  return { ...edited, archived_at: edited.archived ? (site.archived_at ?? editedAt) : null };
 }
 
 /** Returns the fields of `values` that differ from `record`, which is all that an edit carries. */

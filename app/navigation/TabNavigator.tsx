@@ -46,7 +46,7 @@ export function TabNavigator() {
         tabBarActiveTintColor: tones.accent.text,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.captionBold,
+        tabBarLabelStyle: { ...typography.captionBold, fontFamily: 'System' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarBadgeStyle: { backgroundColor: tones.red.solid, color: tones.red.onSolid, fontWeight: '700' },
       }}

@@ -841,8 +841,8 @@ components:
     Site:
       type: object
       required:
-        [id, name, address, lat, lng, working_weekdays, federal_state, daily_template, owner_id, archived, members,
-         created_at]
+        [id, name, address, lat, lng, working_weekdays, federal_state, daily_template, owner_id, archived,
+         archived_at, members, created_at]
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         name: { $ref: '#/components/schemas/Name' }
@@ -854,6 +854,7 @@ components:
         daily_template: { $ref: '#/components/schemas/DailyTemplate' }
         owner_id: { $ref: '#/components/schemas/Uuid' }
         archived: { type: boolean }
+        archived_at: { $ref: '#/components/schemas/NullableInstant' }
         members: { type: array, items: { $ref: '#/components/schemas/SiteMember' } }
         created_at: { $ref: '#/components/schemas/Instant' }
     NewSite:

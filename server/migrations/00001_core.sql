@@ -70,7 +70,7 @@ CREATE TABLE sites (
   working_weekdays weekdays NOT NULL,
   federal_state federal_state,
   owner_id uuid NOT NULL REFERENCES users,
-  archived boolean NOT NULL,
+  archived_at timestamptz,
   created_at timestamptz NOT NULL,
   sync_version bigint NOT NULL,
   version bigint NOT NULL CHECK (version <= sync_version)
@@ -261,7 +261,8 @@ CREATE FUNCTION format_instant(instant timestamptz) RETURNS text LANGUAGE sql ST
   RETURN to_char(instant AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
 CREATE VIEW site_documents AS
-SELECT id, name, address, lat, lng, working_weekdays, federal_state, owner_id, archived,
+SELECT id, name, address, lat, lng, working_weekdays, federal_state, owner_id,
+  archived_at IS NOT NULL AS archived, format_instant(archived_at) AS archived_at,
   format_instant(created_at) AS created_at,
   (SELECT items FROM checklist_templates t WHERE t.site_id = sites.id AND t.kind = 'daily') AS daily_template,
   (SELECT json_agg(json_build_object('user_id', u.id, 'name', u.name, 'company', u.company, 'role', m.role,

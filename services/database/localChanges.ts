@@ -4,6 +4,7 @@ import type { Predecessor } from '@/domain/overview';
 import {
   applyClosing,
   applyEdit,
+  applySiteEdit,
   type Author,
   buildDefect,
   buildEvents,
@@ -91,7 +92,7 @@ async function applyEntry(
     case 'create_site':
       return createRecord('sites', buildSite(mutation.body, author, createdAt));
     case 'edit_site':
-      return changeRecord('sites', (site) => applyEdit(site, mutation.body));
+      return changeRecord('sites', (site) => applySiteEdit(site, mutation.body, createdAt));
     case 'create_scaffold':
       return createRecord('scaffolds', buildScaffold(mutation.body, createdAt));
     case 'edit_scaffold':

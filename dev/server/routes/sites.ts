@@ -1,5 +1,5 @@
 import { MAX_SITE_COUNT } from '@/domain/limits';
-import { applyEdit, buildSite } from '@/domain/recordBuilders';
+import { applySiteEdit, buildSite } from '@/domain/recordBuilders';
 
 import { HttpError, requireAllowed } from '../httpError';
 import { newSiteSchema, siteEditSchema } from '../recordSchemas';
@@ -31,7 +31,7 @@ export const siteHandlers: Handlers<'createSite' | 'editSite'> = {
     applyOnce(request, edit, () => {
       requireAllowed(permissions.canEditSite, 'edit the site');
       requireAllowed(edit.archived === undefined || permissions.canArchive, 'archive or restore the site');
-      saveSite(request.state, applyEdit(site, edit));
+      saveSite(request.state, applySiteEdit(site, edit, request.now.toISOString()));
     });
     return { status: 200, body: { ...requireRow(request.state.sites, site.id), client_id: edit.client_id } };
   },

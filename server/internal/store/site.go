@@ -24,7 +24,7 @@ type Site struct {
 	WorkingWeekdays []int `gorm:"serializer:json"`
 	FederalState    *api.FederalState
 	OwnerID         uuid.UUID
-	Archived        bool
+	ArchivedAt      *time.Time
 	CreatedAt       time.Time
 	SyncVersion     int64
 	Version         int64
@@ -115,7 +115,9 @@ func (s *Store) EditSite(ctx context.Context, push Push, siteID uuid.UUID, edit 
 		setNullable(changes, "lat", edit.Lat)
 		setNullable(changes, "lng", edit.Lng)
 		setNullable(changes, "federal_state", edit.FederalState)
-		setOptional(changes, "archived", edit.Archived)
+		if edit.Archived != nil {
+			changes["archived_at"] = gorm.Expr("CASE WHEN ? THEN coalesce(archived_at, ?) END", *edit.Archived, tx.now)
+		}
 		if edit.WorkingWeekdays != nil {
 			changes["working_weekdays"] = gorm.Expr("to_jsonb(?::integer[])", formatArray(*edit.WorkingWeekdays))
 		}
