@@ -44,6 +44,7 @@ export const baseConfig = defineConfig({
   webServer: [
     {
       name: 'server',
+      cwd: ROOT_DIRECTORY,
       command: 'npx tsx e2e/support/removeServerData.ts && npm run dev:server',
       url: `${SERVER_URL}/healthz`,
       env: {
