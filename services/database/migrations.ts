@@ -32,8 +32,8 @@ const INITIAL_SCHEMA = `
   CREATE INDEX scaffolds_by_site ON scaffolds (site_id);
 
   ${defineRecordTable('inspections', [...['site_id', 'scaffold_id', 'kind', 'performed_on'].map(defineTextColumn), defineOccurredAtColumn('performed_at')])}
-  CREATE INDEX inspections_by_site ON inspections (site_id, performed_on);
-  CREATE INDEX inspections_by_scaffold ON inspections (scaffold_id, occurred_at);
+  CREATE INDEX inspections_by_site ON inspections (site_id, performed_on, kind);
+  CREATE INDEX inspections_by_scaffold ON inspections (scaffold_id, occurred_at, kind, performed_on);
   CREATE INDEX qualified_inspections ON inspections (scaffold_id, occurred_at, id) WHERE kind = 'qualified';
   CREATE INDEX unsent_inspections ON inspections (site_id) WHERE sync_state <> 'synced';
 
