@@ -2,6 +2,7 @@ import type { Browser } from '@playwright/test';
 
 import pictures from '@/dev/sampleData/pictures/pictures.json';
 import { addScaffold, checkScaffold, releaseScaffold, reportDefect } from '@/dev/testing/accountActions';
+import { DAY_MS } from '@/dev/testing/durations';
 import type { TestPhone } from '@/dev/testing/testPhone';
 import { addDays, getIsoWeekday, toCalendarDate } from '@/domain/calendarDate';
 import type { DateRange } from '@/domain/reportRange';
@@ -17,7 +18,6 @@ export interface HistorySize {
   dayCount: number;
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const LAST_WORKING_WEEKDAY = 5;
 
 /** Noise gives each picture the size of a camera's thumbnail, and keeps the PDF from storing it once for all. */

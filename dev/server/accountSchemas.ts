@@ -24,7 +24,10 @@ const newProfile = z.strictObject({ name, company: name, role, language: languag
 
 export const registerSchema: z.ZodType<Schemas['RegisterRequest']> = newProfile.extend({ email, password });
 
-export const loginSchema: z.ZodType<Schemas['LoginRequest']> = z.strictObject({ email, password: z.string() });
+export const loginSchema: z.ZodType<Schemas['LoginRequest']> = z.strictObject({
+  email,
+  password: z.string(),
+});
 
 export const signInCodeSchema: z.ZodType<Schemas['SignInCodeRequest']> = z.strictObject({
   email,

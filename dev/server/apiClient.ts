@@ -44,7 +44,10 @@ export class ApiClient {
   }
 
   /** Resolves to the response, whatever its status. */
-  send<Id extends OperationId>(operationId: Id, request: ApiRequest<Id> = {}): Promise<AxiosResponse<unknown>> {
+  send<Id extends OperationId>(
+    operationId: Id,
+    request: ApiRequest<Id> = {},
+  ): Promise<AxiosResponse<unknown>> {
     const { method, path } = OPERATION_ROUTES[operationId];
     const pathParameters: Record<string, string> = request.path ?? {};
     return this.http.request({
@@ -58,7 +61,10 @@ export class ApiClient {
   }
 
   /** Resolves to the body of a 2xx response, and rejects on any other. */
-  async call<Id extends OperationId>(operationId: Id, request: ApiRequest<Id> = {}): Promise<ResponseBody<Id>> {
+  async call<Id extends OperationId>(
+    operationId: Id,
+    request: ApiRequest<Id> = {},
+  ): Promise<ResponseBody<Id>> {
     const response = await this.send(operationId, request);
     if (response.status >= 300) {
       throw new Error(`${operationId} answered ${response.status}: ${JSON.stringify(response.data)}`);

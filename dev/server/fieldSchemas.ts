@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ROLES } from '@/domain/accountForms';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/domain/limits';
 
 /** Trims, refuses U+0000, and counts code points where zod's `max` would count UTF-16 units. */
@@ -17,7 +18,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export const uuid = z.guid();
 export const calendarDate = z.iso.date();
 export const instant = z.iso.datetime({ offset: true });
-export const role = z.enum(['foreman', 'site_manager', 'qualified_person']);
+export const role = z.enum(ROLES);
 export const name = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const text = createTextSchema(MAX_TEXT_LENGTH).min(1);
 export const optionalName = createTextSchema(MAX_NAME_LENGTH).nullish();

@@ -90,7 +90,10 @@ async function handleRequest(
   config: InternalAxiosRequestConfig,
 ): Promise<HttpReply> {
   const url = new URL(axios.getUri(config));
-  const { operationId, pathParameters } = requireFound(findOperation(config.method ?? 'get', url.pathname), 'route');
+  const { operationId, pathParameters } = requireFound(
+    findOperation(config.method ?? 'get', url.pathname),
+    'route',
+  );
   const now = readTimeHeader(config, 'X-Simulated-Time', clock.now());
   const token = String(config.headers.get('Authorization')).replace(/^Bearer /, '');
   const request: RequestContext = {

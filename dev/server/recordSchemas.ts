@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
-import { MAX_DAILY_QUESTION_COUNT, MAX_NAME_LENGTH, MAX_SCAFFOLD_COUNT, MIN_DAILY_QUESTION_COUNT } from '@/domain/limits';
+import { DEFECT_COLORS } from '@/domain/defectForm';
+import {
+  MAX_DAILY_QUESTION_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_SCAFFOLD_COUNT,
+  MIN_DAILY_QUESTION_COUNT,
+} from '@/domain/limits';
+import { INSPECTION_REASONS } from '@/domain/qualifiedInspection';
 import { SCAFFOLD_TYPES, WIDTH_CLASSES } from '@/domain/scaffoldClasses';
+import { FEDERAL_STATES } from '@/domain/siteForm';
 import type { Schemas } from '@/types/records';
 
 import {
@@ -34,9 +42,7 @@ const siteFields = z.strictObject({
     .min(1)
     .refine((weekdays) => new Set(weekdays).size === weekdays.length)
     .optional(),
-  federal_state: z
-    .enum(['BW', 'BY', 'BE', 'BB', 'HB', 'HH', 'HE', 'MV', 'NI', 'NW', 'RP', 'SL', 'SN', 'ST', 'SH', 'TH'])
-    .nullish(),
+  federal_state: z.enum(FEDERAL_STATES).nullish(),
 });
 
 export const newSiteSchema: z.ZodType<Schemas['NewSite']> = siteFields.extend({ client_id: uuid });
@@ -46,7 +52,8 @@ export const siteEditSchema: z.ZodType<Schemas['SiteEdit']> = siteFields.partial
   archived: z.boolean().optional(),
   daily_template: z
     .array(z.object({ key: questionKey, text: createTextSchema(MAX_NAME_LENGTH).nullable() }))
-    .min(MIN_DAILY_QUESTION_COUNT).max(MAX_DAILY_QUESTION_COUNT)
+    .min(MIN_DAILY_QUESTION_COUNT)
+    .max(MAX_DAILY_QUESTION_COUNT)
     .refine(hasUniqueKeys)
     .nullish(),
 });
@@ -60,9 +67,7 @@ const configuration = z.object({
 const scaffoldFields = z.strictObject({
   ...configuration.partial({ load_kn_m2: true, width_class: true }).shape,
   label: name,
-  scaffold_type: z
-    .enum(SCAFFOLD_TYPES)
-    .nullish(),
+  scaffold_type: z.enum(SCAFFOLD_TYPES).nullish(),
   location_text: createTextSchema(MAX_NAME_LENGTH).optional(),
   erector: optionalName,
   erector_address: optionalName,
@@ -103,7 +108,7 @@ export const newInspectionSchema: z.ZodType<Schemas['NewInspection']> = z.strict
   configuration,
   answers: z.array(answer).min(1).max(100).refine(hasUniqueKeys),
   result: z.enum(['ok', 'defects', 'released', 'conditional', 'not_released']),
-  reason: z.enum(['initial', 'recurring', 'after_repair', 'after_modification', 'after_event']).nullish(),
+  reason: z.enum(INSPECTION_REASONS).nullish(),
   next_deadline: calendarDate.nullish(),
   remarks: optionalText,
   signature_name: optionalName,
@@ -124,7 +129,7 @@ export const newDefectSchema: z.ZodType<Schemas['NewDefect']> = z.strictObject({
   scaffold_id: uuid,
   inspection_id: uuid.nullish(),
   description: text,
-  color: z.enum(['green', 'yellow', 'red']),
+  color: z.enum(DEFECT_COLORS),
   due_on: calendarDate.nullish(),
   created_at: instant,
   photos: z.array(photoDeclaration).max(12),

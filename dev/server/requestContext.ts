@@ -42,7 +42,8 @@ export function parseBody<Body>(request: RequestContext, schema: z.ZodType<Body>
   if (result.success) return result.data;
   const fieldErrors: FieldErrors = {};
   for (const issue of result.error.issues) {
-    const paths = issue.code === 'unrecognized_keys' ? issue.keys.map((key) => [...issue.path, key]) : [issue.path];
+    const paths =
+      issue.code === 'unrecognized_keys' ? issue.keys.map((key) => [...issue.path, key]) : [issue.path];
     for (const path of paths) fieldErrors[path.join('.')] ??= toFieldErrorCode(issue);
   }
   throw createValidationError(fieldErrors);
@@ -60,9 +61,17 @@ export function createConflictError(clientId: string): HttpError {
 }
 
 /** Runs `write` unless the request repeats a stored push. Returns the status of a push that creates a record. */
-export function applyOnce(request: RequestContext, body: { client_id: string }, write: () => void): 200 | 201 {
+export function applyOnce(
+  request: RequestContext,
+  body: { client_id: string },
+  write: () => void,
+): 200 | 201 {
   const { pushFingerprints } = request.state;
-  const fingerprint = JSON.stringify([requireSession(request).account.profile.id, request.url.pathname, body]);
+  const fingerprint = JSON.stringify([
+    requireSession(request).account.profile.id,
+    request.url.pathname,
+    body,
+  ]);
   const storedFingerprint = pushFingerprints.get(body.client_id);
   if (storedFingerprint === fingerprint) return 200;
   if (storedFingerprint !== undefined) throw createConflictError(body.client_id);

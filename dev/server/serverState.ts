@@ -1,12 +1,4 @@
-import type {
-  Defect,
-  Inspection,
-  Invitation,
-  Profile,
-  Scaffold,
-  ScaffoldEvent,
-  Site,
-} from '@/types/records';
+import type { Defect, Inspection, Invitation, Profile, Scaffold, ScaffoldEvent, Site } from '@/types/records';
 
 import { createRandomUuid } from './randomValues';
 
@@ -87,7 +79,10 @@ export function createServerState(sendMail: (mail: Mail) => void): ServerState {
   };
 }
 
-export function deleteWhere<Value>(map: Map<string, Value>, predicate: (value: Value) => boolean): void {
+export function deleteMatchingEntries<Value>(
+  map: Map<string, Value>,
+  predicate: (value: Value) => boolean,
+): void {
   for (const [key, value] of map) {
     if (predicate(value)) map.delete(key);
   }

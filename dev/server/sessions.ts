@@ -1,7 +1,7 @@
 import type { Schemas } from '@/types/records';
 
 import { createRandomUuid } from './randomValues';
-import { DAY_MS, deleteWhere, type Account, type ServerState, type Session } from './serverState';
+import { DAY_MS, deleteMatchingEntries, type Account, type ServerState, type Session } from './serverState';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
@@ -27,5 +27,8 @@ export function renewSession(state: ServerState, token: string, now: Date): Sess
 }
 
 export function revokeSessions(state: ServerState, account: Account, keptToken?: string): void {
-  deleteWhere(state.sessionsByToken, (session) => session.account === account && session.token !== keptToken);
+  deleteMatchingEntries(
+    state.sessionsByToken,
+    (session) => session.account === account && session.token !== keptToken,
+  );
 }

@@ -53,8 +53,15 @@ export function saveSite(state: ServerState, site: Site): void {
   saveRow(state, state.sites, site.id, site);
 }
 
-export function updateMember(state: ServerState, site: Site, userId: string, changes: Partial<SiteMember>): void {
-  const members = site.members.map((member) => (member.user_id === userId ? { ...member, ...changes } : member));
+export function updateMember(
+  state: ServerState,
+  site: Site,
+  userId: string,
+  changes: Partial<SiteMember>,
+): void {
+  const members = site.members.map((member) =>
+    member.user_id === userId ? { ...member, ...changes } : member,
+  );
   saveSite(state, { ...site, members });
 }
 

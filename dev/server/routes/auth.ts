@@ -50,14 +50,18 @@ export const authHandlers: Handlers<'register' | 'login' | 'requestSignInCode' |
   login(request) {
     const { email, password } = parseBody(request, loginSchema);
     const account = request.state.accountsByEmail.get(email);
-    if (account?.password !== password) throw new HttpError(401, 'invalid_credentials', 'email or password is wrong');
+    if (account?.password !== password)
+      throw new HttpError(401, 'invalid_credentials', 'email or password is wrong');
     return { status: 200, body: createSession(request.state, account, request.now, false) };
   },
 
   requestSignInCode(request) {
     const { email } = parseBody(request, signInCodeSchema);
     const code = createRandomCode();
-    request.state.signInCodes.set(code, { email, expiresAtMs: request.now.getTime() + SIGN_IN_CODE_LIFETIME_MS });
+    request.state.signInCodes.set(code, {
+      email,
+      expiresAtMs: request.now.getTime() + SIGN_IN_CODE_LIFETIME_MS,
+    });
     request.state.sendMail({ to: email, kind: 'sign_in', code });
     return { status: 204 };
   },

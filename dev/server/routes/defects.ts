@@ -47,7 +47,10 @@ export const defectHandlers: Handlers<'createDefect' | 'closeDefect'> = {
     const { state, now } = request;
     const body = parseBody(request, newDefectSchema);
     validateDefect(body);
-    const { site, caller } = requireSiteAccess(request, requireRow(state.scaffolds, body.scaffold_id).site_id);
+    const { site, caller } = requireSiteAccess(
+      request,
+      requireRow(state.scaffolds, body.scaffold_id).site_id,
+    );
     const status = applyOnce(request, body, () => {
       const created_at = correctInstant(request, body.created_at);
       const photos = declarePhotos(request, body.photos);
@@ -66,6 +69,9 @@ export const defectHandlers: Handlers<'createDefect' | 'closeDefect'> = {
       const [proof_photo] = declarePhotos(request, body.proof_photo ? [body.proof_photo] : []);
       saveDefect(request, applyClosing(defect, { ...body, closed_at, proof_photo }, caller));
     });
-    return { status: 200, body: { ...requireRow(request.state.defects, defect.id), client_id: body.client_id } };
+    return {
+      status: 200,
+      body: { ...requireRow(request.state.defects, defect.id), client_id: body.client_id },
+    };
   },
 };

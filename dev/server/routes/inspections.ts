@@ -1,5 +1,10 @@
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
-import { deriveDailyResult, hasNegativeAnswer, isDeadlineInRange, isOnlyNotApplicable } from '@/domain/inspectionRules';
+import {
+  deriveDailyResult,
+  hasNegativeAnswer,
+  isDeadlineInRange,
+  isOnlyNotApplicable,
+} from '@/domain/inspectionRules';
 import { MAX_DAILY_QUESTION_COUNT, MIN_DAILY_QUESTION_COUNT } from '@/domain/limits';
 import { buildInspection } from '@/domain/recordBuilders';
 import { isOpenRedDefect, isRelease } from '@/domain/scaffoldStatus';

@@ -5,7 +5,7 @@ import { acceptanceSchema, invitationSchema } from '../accountSchemas';
 import { HttpError, requireAllowed, requireFound } from '../httpError';
 import { createRandomCode, createRandomUuid } from '../randomValues';
 import { parseBody, requireSession, type Handlers, type RequestContext } from '../requestContext';
-import { DAY_MS, deleteWhere, type PendingInvitation } from '../serverState';
+import { DAY_MS, deleteMatchingEntries, type PendingInvitation } from '../serverState';
 import { requireRow, requireSiteAccess, saveSite, type SiteAccess } from '../siteStore';
 import { requireSiteCapacity } from './sites';
 
@@ -19,11 +19,16 @@ function requireInviter(request: RequestContext, siteId: string): SiteAccess {
 
 function requireInvitation({ state }: RequestContext, site: Site, invitationId: string): Invitation {
   const pending = state.invitations.get(invitationId);
-  return requireFound(pending?.siteId === site.id ? pending.invitation : undefined, `invitation ${invitationId}`);
+  return requireFound(
+    pending?.siteId === site.id ? pending.invitation : undefined,
+    `invitation ${invitationId}`,
+  );
 }
 
-function listUnexpired({ state, now }: RequestContext): PendingInvitation[] {
-  return [...state.invitations.values()].filter(({ invitation }) => Date.parse(invitation.expires_at) > now.getTime());
+function listUnexpiredInvitations({ state, now }: RequestContext): PendingInvitation[] {
+  return [...state.invitations.values()].filter(
+    ({ invitation }) => Date.parse(invitation.expires_at) > now.getTime(),
+  );
 }
 
 function mailInvitation(
@@ -32,12 +37,20 @@ function mailInvitation(
   fields: Omit<Invitation, 'expires_at'>,
 ): void {
   const code = createRandomCode();
-  const invitation = { ...fields, expires_at: new Date(now.getTime() + INVITATION_LIFETIME_MS).toISOString() };
+  const invitation = {
+    ...fields,
+    expires_at: new Date(now.getTime() + INVITATION_LIFETIME_MS).toISOString(),
+  };
   state.invitations.set(invitation.id, { invitation, siteId: site.id, inviterId: caller.id, code });
   state.sendMail({ to: invitation.email, kind: 'invitation', code });
 }
 
-function addMember({ state, now }: RequestContext, site: Site, { id, name, company }: Profile, role: Role): void {
+function addMember(
+  { state, now }: RequestContext,
+  site: Site,
+  { id, name, company }: Profile,
+  role: Role,
+): void {
   requireSiteCapacity(state, id);
   const member = { user_id: id, name, company, role, joined_at: now.toISOString() };
   saveSite(state, { ...site, members: [...site.members, member] });
@@ -54,7 +67,10 @@ export const invitationHandlers: Handlers<
     if (invitee && findSiteRole(access.site, invitee.id)) {
       throw new HttpError(409, 'already_member', 'email belongs to a member of the site');
     }
-    deleteWhere(state.invitations, ({ siteId, invitation }) => siteId === access.site.id && invitation.email === email);
+    deleteMatchingEntries(
+      state.invitations,
+      ({ siteId, invitation }) => siteId === access.site.id && invitation.email === email,
+    );
     if (invitee?.email_verified) {
       addMember(request, access.site, invitee, role);
       return { status: 201, body: { joined: true } };
@@ -65,7 +81,7 @@ export const invitationHandlers: Handlers<
 
   listInvitations(request) {
     const { site } = requireInviter(request, request.path.site_id);
-    const invitations = listUnexpired(request)
+    const invitations = listUnexpiredInvitations(request)
       .filter((pending) => pending.siteId === site.id)
       .map((pending) => pending.invitation);
     return { status: 200, body: { invitations } };
@@ -87,7 +103,7 @@ export const invitationHandlers: Handlers<
     const { state } = request;
     const { profile } = requireSession(request).account;
     const { code } = parseBody(request, acceptanceSchema);
-    const pending = listUnexpired(request).find((candidate) => candidate.code === code);
+    const pending = listUnexpiredInvitations(request).find((candidate) => candidate.code === code);
     if (!pending) throw new HttpError(422, 'invalid_code', 'code is unknown, used or expired');
     if (pending.invitation.email !== profile.email) {
       throw new HttpError(422, 'invitation_email_mismatch', 'code was mailed to another address');

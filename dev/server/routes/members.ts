@@ -4,7 +4,7 @@ import type { Site } from '@/types/records';
 import { roleChangeSchema, transferSchema } from '../accountSchemas';
 import { requireAllowed, requireFound } from '../httpError';
 import { parseBody, type Handlers } from '../requestContext';
-import { deleteWhere } from '../serverState';
+import { deleteMatchingEntries } from '../serverState';
 import { requireSiteAccess, saveSite, updateMember } from '../siteStore';
 
 function requireMember(site: Site, userId: string): void {
@@ -34,11 +34,15 @@ export const memberHandlers: Handlers<'transferOwnership' | 'changeMemberRole' |
   removeMember(request) {
     const { state, path } = request;
     const { site, caller, permissions } = requireSiteAccess(request, path.site_id);
-    const isAllowed = path.user_id === caller.id ? permissions.canLeave : canRemoveMember(site, caller.id, path.user_id);
+    const isAllowed =
+      path.user_id === caller.id ? permissions.canLeave : canRemoveMember(site, caller.id, path.user_id);
     requireAllowed(isAllowed, 'remove this member');
     requireMember(site, path.user_id);
     saveSite(state, { ...site, members: site.members.filter((member) => member.user_id !== path.user_id) });
-    deleteWhere(state.invitations, ({ siteId, inviterId }) => siteId === site.id && inviterId === path.user_id);
+    deleteMatchingEntries(
+      state.invitations,
+      ({ siteId, inviterId }) => siteId === site.id && inviterId === path.user_id,
+    );
     state.changedUserIds.add(path.user_id);
     return { status: 204 };
   },

@@ -28,13 +28,21 @@ export const photoHandlers: Handlers<'uploadPhoto' | 'getPhoto'> = {
     const bytes = await readJpeg(file);
     const defect = requireRow(state.defects, defect_id);
     const { site, caller } = requireSiteAccess(request, defect.site_id);
-    const declared = requireFound(defect.photos.find((photo) => photo.id === client_id), `photo ${client_id}`);
+    const declared = requireFound(
+      defect.photos.find((photo) => photo.id === client_id),
+      `photo ${client_id}`,
+    );
     requireAllowed(state.photoAuthorIds.get(client_id) === caller.id, 'upload the photo of another member');
 
     const sha256 = bytesToHex(computeSha256(bytes));
     if (declared.sha256 === sha256) return { status: 200, body: { ...declared, client_id } };
     if (declared.sha256 !== null) throw createConflictError(client_id);
-    const uploaded = { ...declared, upload_state: 'uploaded' as const, object_key: `${client_id}.jpg`, sha256 };
+    const uploaded = {
+      ...declared,
+      upload_state: 'uploaded' as const,
+      object_key: `${client_id}.jpg`,
+      sha256,
+    };
     state.photoFilesByKey.set(uploaded.object_key, { siteId: site.id, bytes });
     const photos = defect.photos.map((photo) => (photo === declared ? uploaded : photo));
     saveRow(state, state.defects, site.id, { ...defect, photos });

@@ -10,12 +10,20 @@ import { listRows, requireRow, requireSiteAccess, saveRow, storeScaffoldState } 
 
 function saveScaffold(request: RequestContext, scaffold: Scaffold): void {
   const { state, now } = request;
-  requireValid((scaffold.load_kn_m2 ?? 0) <= getMaxLoad(scaffold.scaffold_class), 'load_kn_m2', 'out_of_range');
+  requireValid(
+    (scaffold.load_kn_m2 ?? 0) <= getMaxLoad(scaffold.scaffold_class),
+    'load_kn_m2',
+    'out_of_range',
+  );
   saveRow(state, state.scaffolds, scaffold.site_id, { ...scaffold, updated_at: now.toISOString() });
   storeScaffoldState(request, scaffold.id);
 }
 
-function buildReply({ state }: RequestContext, scaffoldId: string, clientId: string): Schemas['ScaffoldReply'] {
+function buildReply(
+  { state }: RequestContext,
+  scaffoldId: string,
+  clientId: string,
+): Schemas['ScaffoldReply'] {
   return { ...requireRow(state.scaffolds, scaffoldId), client_id: clientId };
 }
 
@@ -26,7 +34,11 @@ export const scaffoldHandlers: Handlers<'createScaffold' | 'editScaffold' | 'dis
     const status = applyOnce(request, body, () => {
       const scaffoldCount = listRows(request.state.scaffolds).filter((row) => row.site_id === site.id).length;
       if (scaffoldCount >= MAX_SCAFFOLD_COUNT) {
-        throw new HttpError(422, 'scaffold_limit_reached', `a site has at most ${MAX_SCAFFOLD_COUNT} scaffolds`);
+        throw new HttpError(
+          422,
+          'scaffold_limit_reached',
+          `a site has at most ${MAX_SCAFFOLD_COUNT} scaffolds`,
+        );
       }
       saveScaffold(request, buildScaffold(body, request.now.toISOString()));
     });

@@ -23,7 +23,9 @@ function decodeCursor(state: ServerState, since: string | null): SiteVersions {
 /** Returns the version up to which this page holds each site. */
 function planPage(state: ServerState, siteIds: string[], since: SiteVersions): SiteVersions {
   const tables = [state.scaffolds, state.inspections, state.defects, state.events];
-  const entries = tables.flatMap((table): Versioned<unknown>[] => Array.from<Versioned<unknown>>(table.values()));
+  const entries = tables.flatMap((table): Versioned<unknown>[] =>
+    Array.from<Versioned<unknown>>(table.values()),
+  );
   const until: SiteVersions = {};
   let remainingCount = PAGE_ROW_COUNT;
   for (const siteId of siteIds) {
@@ -33,7 +35,9 @@ function planPage(state: ServerState, siteIds: string[], since: SiteVersions): S
       .map((entry) => entry.version)
       .sort((left, right) => left - right);
     const isComplete = versions.length <= remainingCount;
-    until[siteId] = isComplete ? getSiteVersion(state, siteId) : (versions[remainingCount - 1] ?? sinceVersion);
+    until[siteId] = isComplete
+      ? getSiteVersion(state, siteId)
+      : (versions[remainingCount - 1] ?? sinceVersion);
     remainingCount = Math.max(0, remainingCount - versions.length);
   }
   return until;
@@ -55,7 +59,11 @@ export const syncHandlers: Handlers<'pullChanges'> = {
         .sort((left, right) => left.version - right.version)
         .map((entry) => entry.row);
     const progress = Object.entries(until)
-      .map(([id, version]) => ({ site_id: id, pulled_version: version, current_version: getSiteVersion(state, id) }))
+      .map(([id, version]) => ({
+        site_id: id,
+        pulled_version: version,
+        current_version: getSiteVersion(state, id),
+      }))
       .filter((entry) => isNewer(entry.site_id, entry.current_version));
 
     return {
