@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ServicesProvider, useServices } from '@/contexts/ServicesContext';
+import { ThemeProvider } from '@/contexts/ThemeContext';
 import { i18n } from '@/locales/i18n';
 import type { DeviceServices } from '@/services/device/types';
 import { useConnectivityStore } from '@/stores/connectivityStore';
@@ -54,9 +55,11 @@ export function App({ services }: { services: DeviceServices }) {
           <I18nextProvider i18n={i18n}>
             <ServicesProvider services={services}>
               <StatusBar style="auto" />
-              <ErrorBoundary>
-                <SessionSwitch />
-              </ErrorBoundary>
+              <ThemeProvider>
+                <ErrorBoundary>
+                  <SessionSwitch />
+                </ErrorBoundary>
+              </ThemeProvider>
             </ServicesProvider>
           </I18nextProvider>
         </KeyboardProvider>

@@ -1,9 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from '@/constants/theme';
+import { ThemeContext } from '@/contexts/ThemeContext';
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** Builds one style sheet per theme and returns the hook that selects the current one. */
