@@ -110,12 +110,15 @@ export function useChecklist<Draft extends ChecklistDraft>(
     useCallback(() => void loadEditorOutcome().catch(showError), [loadEditorOutcome, showError]),
   );
 
-  function answerOpenQuestionsWithYes(sectionQuestions: Question[]): void {
-    const { answers } = store.getState();
-    const openQuestions = sectionQuestions.filter((question) => !findAnswer(answers, question));
-    void updateDraft({ answers: setAnswers(answers, openQuestions, 'yes') });
-    showNextOpenQuestion(sectionQuestions.at(-1)?.key);
-  }
+  const answerOpenQuestionsWithYes = useCallback(
+    (sectionQuestions: Question[]) => {
+      const { answers } = store.getState();
+      const openQuestions = sectionQuestions.filter((question) => !findAnswer(answers, question));
+      void updateDraft({ answers: setAnswers(answers, openQuestions, 'yes') });
+      showNextOpenQuestion(sectionQuestions.at(-1)?.key);
+    },
+    [store, updateDraft, showNextOpenQuestion],
+  );
 
   return {
     draft,

@@ -131,8 +131,8 @@ export function QualifiedInspectionForm({ overview, storedDraft }: QualifiedInsp
           <SectionBar
             title={section.title}
             answerCount={listAnswers(draft.answers, section.questions).length}
-            questionCount={section.questions.length}
-            onAnswerRest={() => checklist.answerOpenQuestionsWithYes(section.questions)}
+            questions={section.questions}
+            onAnswerRest={checklist.answerOpenQuestionsWithYes}
           />
           <QuestionList checklist={checklist} questions={section.questions} />
         </Fragment>

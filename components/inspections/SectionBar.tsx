@@ -1,25 +1,32 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
+import type { Question } from '@/domain/checklists';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 type SectionBarProps = {
   title: string;
+  questions: Question[];
   answerCount: number;
-  questionCount: number;
-  onAnswerRest: () => void;
+  onAnswerRest: (questions: Question[]) => void;
 };
 
-export function SectionBar({ title, answerCount, questionCount, onAnswerRest }: SectionBarProps) {
+export const SectionBar = memo(function SectionBar({
+  title,
+  questions,
+  answerCount,
+  onAnswerRest,
+}: SectionBarProps) {
   const { t } = useTranslation();
   const actionLabel = t('inspections.qualified.yesToRest');
 
   function answerRest(): void {
     playSelectionHaptic();
-    onAnswerRest();
+    onAnswerRest(questions);
   }
 
   return (
@@ -29,19 +36,19 @@ export function SectionBar({ title, answerCount, questionCount, onAnswerRest }: 
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('common.progress', { value: answerCount, total: questionCount })}
+          {t('common.progress', { value: answerCount, total: questions.length })}
         </Text>
       </View>
       <PillButton
         icon="checkmark-done"
         label={actionLabel}
         aria-label={`${actionLabel}: ${title}`}
-        disabled={answerCount === questionCount}
+        disabled={answerCount === questions.length}
         onPress={answerRest}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {
