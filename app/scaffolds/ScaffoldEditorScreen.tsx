@@ -11,6 +11,7 @@ import { ConfigurationFields } from '@/components/scaffolds/ConfigurationFields'
 import { ErectorFields } from '@/components/scaffolds/ErectorFields';
 import { ScaffoldDetailFields } from '@/components/scaffolds/ScaffoldDetailFields';
 import { Button } from '@/components/ui/Button';
+import { Deferred } from '@/components/ui/Deferred';
 import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -136,7 +137,9 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
       />
       <ConfigurationFields form={form} releasedConfiguration={releasedConfiguration} />
       <ScaffoldDetailFields control={form.control} />
-      <ErectorFields form={form} scaffolds={scaffolds} />
+      <Deferred>
+        <ErectorFields form={form} scaffolds={scaffolds} />
+      </Deferred>
     </FormScreen>
   );
 }

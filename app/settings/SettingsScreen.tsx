@@ -10,6 +10,7 @@ import { NotificationSettings } from '@/components/settings/NotificationSettings
 import { OpenDeletionCard } from '@/components/settings/OpenDeletionCard';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
+import { Deferred } from '@/components/ui/Deferred';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -40,35 +41,37 @@ export function SettingsScreen() {
         <LanguageRow />
       </ListGroup>
 
-      <SectionHeader title={t('settings.sections.account')} />
-      <ListGroup>
-        <ListRow
-          icon="people-outline"
-          title={t('team.join.open')}
-          onPress={() => navigation.navigate('JoinSite')}
-        />
-        <ListRow
-          icon="lock-closed-outline"
-          title={t(hasPassword ? 'settings.password.change' : 'settings.password.set')}
-          onPress={() => navigation.navigate('PasswordEditor')}
-        />
-        <SignOutRow />
-      </ListGroup>
+      <Deferred>
+        <SectionHeader title={t('settings.sections.account')} />
+        <ListGroup>
+          <ListRow
+            icon="people-outline"
+            title={t('team.join.open')}
+            onPress={() => navigation.navigate('JoinSite')}
+          />
+          <ListRow
+            icon="lock-closed-outline"
+            title={t(hasPassword ? 'settings.password.change' : 'settings.password.set')}
+            onPress={() => navigation.navigate('PasswordEditor')}
+          />
+          <SignOutRow />
+        </ListGroup>
 
-      <SectionHeader title={t('settings.sections.privacy')} />
-      <ListGroup>
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={t('settings.storedData.title')}
-          onPress={() => navigation.navigate('StoredData')}
-        />
-        {!deletionRequest && <DeletionRow />}
-      </ListGroup>
-      {deletionRequest && <OpenDeletionCard request={deletionRequest} />}
+        <SectionHeader title={t('settings.sections.privacy')} />
+        <ListGroup>
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('settings.storedData.title')}
+            onPress={() => navigation.navigate('StoredData')}
+          />
+          {!deletionRequest && <DeletionRow />}
+        </ListGroup>
+        {deletionRequest && <OpenDeletionCard request={deletionRequest} />}
 
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('settings.version', { version: appConfig.expo.version })}
-      </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('settings.version', { version: appConfig.expo.version })}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

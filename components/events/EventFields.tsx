@@ -2,6 +2,7 @@ import { type Control, Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateField } from '@/components/ui/DateField';
+import { Deferred } from '@/components/ui/Deferred';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { OptionGroup } from '@/components/ui/OptionGroup';
 import { EVENT_APPEARANCE } from '@/constants/statusAppearance';
@@ -65,12 +66,14 @@ export function EventFields({ control, scaffolds }: EventFieldsProps) {
         control={control}
         name="scaffoldIds"
         render={({ field, fieldState }) => (
-          <ScaffoldSelection
-            scaffolds={scaffolds}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
+          <Deferred>
+            <ScaffoldSelection
+              scaffolds={scaffolds}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          </Deferred>
         )}
       />
     </>
