@@ -48,7 +48,8 @@ export class Team {
 
   listSites(): Promise<ServerSite[]> {
     return this.world.backend.query<ServerSite>(
-      `SELECT id, owner_id, archived, ARRAY(SELECT user_id::text FROM site_members WHERE site_id = sites.id) AS member_ids
+      `SELECT id, owner_id, archived_at IS NOT NULL AS archived,
+         ARRAY(SELECT user_id::text FROM site_members WHERE site_id = sites.id) AS member_ids
        FROM sites WHERE owner_id = ANY($1) ORDER BY id`,
       [this.userIds],
     );

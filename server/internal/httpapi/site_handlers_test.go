@@ -92,8 +92,8 @@ func TestDailyTemplateRefusesADuplicateKey(t *testing.T) {
 func TestUserHasAtMost500SitesAndCanPullThem(t *testing.T) {
 	owner := apitest.StartServer(t).Register(t, api.RoleSiteManager)
 	owner.Server.ExecuteSQL(t, `WITH site AS (
-		INSERT INTO sites (id, name, working_weekdays, owner_id, archived, created_at, sync_version, version)
-		SELECT gen_random_uuid(), 'Site', '[1]', $1, false, now(), 1e15, 1 FROM generate_series(1, 499) RETURNING id)
+		INSERT INTO sites (id, name, working_weekdays, owner_id, created_at, sync_version, version)
+		SELECT gen_random_uuid(), 'Site', '[1]', $1, now(), 1e15, 1 FROM generate_series(1, 499) RETURNING id)
 		INSERT INTO site_members SELECT id, $1, 'site_manager', now() FROM site`, owner.UserID)
 	owner.Create("/sites", apitest.NewSite())
 
