@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { Account } from '@/services/account';
 import { cleanUpStorage } from '@/services/storageCleanup';
 import { startAutomaticSync } from '@/services/sync/automaticSync';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 import { useConnectivityStore } from '@/stores/connectivityStore';
 import { logError } from '@/utils/logError';
 
@@ -18,12 +18,12 @@ export function useAutomaticSync(account: Account): void {
 
   useEffect(() => startAutomaticSync(account), [account]);
 
-  useOnForeground(() => void synchronizeNow(account));
+  useOnForeground(() => void runSyncNow(account));
 
   useEffect(
     () =>
       useConnectivityStore.subscribe(
-        ({ isOnline }, previous) => isOnline && !previous.isOnline && void synchronizeNow(account),
+        ({ isOnline }, previous) => isOnline && !previous.isOnline && void runSyncNow(account),
       ),
     [account],
   );

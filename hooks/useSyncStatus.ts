@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/contexts/AccountContext';
 import type { AccountStatus } from '@/services/account';
 import { getErrorCode } from '@/services/errorCode';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 import { useConnectivityStore } from '@/stores/connectivityStore';
 
 export function useSyncStatus<Value>(select: (status: AccountStatus) => Value): Value {
@@ -28,7 +28,7 @@ export function useRefresh(): { isRefreshing: boolean; onRefresh(): void } {
   const [isRefreshing, setIsRefreshing] = useState(false);
   function onRefresh(): void {
     setIsRefreshing(true);
-    void synchronizeNow(account).then(() => setIsRefreshing(false));
+    void runSyncNow(account).then(() => setIsRefreshing(false));
   }
   return { isRefreshing, onRefresh };
 }

@@ -14,7 +14,7 @@ import { findChromium } from '@/e2e/support/environment';
 import { loadSnapshot } from '@/services/overviewService';
 import { buildReport } from '@/services/report/reportService';
 import { startSession } from '@/services/sessionService';
-import { synchronize } from '@/services/sync/syncLoop';
+import { runSync } from '@/services/sync/syncLoop';
 
 import { ROOT_DIRECTORY } from './paths';
 import { runScript } from './runScript';
@@ -35,7 +35,7 @@ async function buildSampleHtml(): Promise<string> {
     services,
     await new ApiClient(server).call('login', { body: { email, password } }),
   );
-  await synchronize(account);
+  await runSync(account);
 
   const { sites, today } = await loadSnapshot(account);
   const siteId = sites.find(({ site }) => site.name === SITE_NAME)?.site.id;

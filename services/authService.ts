@@ -5,7 +5,7 @@ import type { Schemas } from '@/types/records';
 import type { Account } from './account';
 import { createApiClient } from './api/apiClient';
 import type { CoreServices } from './device/types';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 type Session = Schemas['Session'];
 
@@ -50,5 +50,5 @@ export async function changePassword(account: Account, fields: PasswordForm): Pr
     new_password: fields.new_password,
   };
   await account.api.put('/profile/password', body);
-  void synchronizeNow(account);
+  void runSyncNow(account);
 }

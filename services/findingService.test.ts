@@ -12,14 +12,14 @@ import { readDraft, saveDraft } from './draftService';
 import { blockWithoutPhoto, saveNewDefect } from './findingService';
 import { listOutboxEntries } from './outboxService';
 import { loadSnapshot } from './overviewService';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 const MINOR_DEFECT = { description: 'Tag illegible', color: 'green' as const, dueOn: null, photos: [] };
 
 async function startCheck() {
   const { account } = await createTestPhone();
   const { siteId, scaffoldId } = await addScaffold(account);
-  await synchronizeNow(account);
+  await runSyncNow(account);
   const inspectionId = account.services.createUuid();
   const draftKey = getChecklistDraftKey('daily', scaffoldId);
   await saveDraft(account, draftKey, createChecklistDraft(inspectionId, '2027-01-11'));

@@ -5,7 +5,7 @@ import { createSharedSite } from '@/dev/testing/testPhone';
 import { closeDefect } from './defectService';
 import { reportEvent } from './eventService';
 import { loadHistory } from './historyService';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 /** Records a release, a defect, a check, an event and the defect's closing, one minute apart. */
 async function createHistory() {
@@ -51,7 +51,7 @@ test.each([
 test('marks an unsent closing without marking its sent defect', async () => {
   const { inspector, scaffoldId } = await createSharedSite();
   const defectId = await reportDefect(inspector.account, scaffoldId);
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
   await closeDefect(inspector.account, defectId, { remark: 'Refitted' });
 
   const { entries } = await loadHistory(inspector.account, scaffoldId, 10);

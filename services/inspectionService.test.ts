@@ -13,7 +13,7 @@ import {
   type TestPhone,
 } from '@/dev/testing/testPhone';
 
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 async function createSiteWithTwoInspectors() {
   const { inspector, foreman: colleague, siteId, scaffoldId } = await createSharedSite();
@@ -32,10 +32,10 @@ test('keeps a later "not released" above an offline release from a slow clock', 
   await releaseScaffold(inspector.account, scaffoldId);
   advanceClocksByOneHour(inspector, colleague);
   await refuseRelease(colleague.account, scaffoldId);
-  await synchronizeNow(colleague.account);
+  await runSyncNow(colleague.account);
   advanceClocksByOneHour(inspector, colleague);
 
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('erected_not_released');
 });
@@ -46,10 +46,10 @@ test('keeps a pulled "not released" above an unsent release from a fast clock', 
   await releaseScaffold(inspector.account, scaffoldId);
   advanceClocksByOneHour(inspector, colleague);
   await refuseRelease(colleague.account, scaffoldId);
-  await synchronizeNow(colleague.account);
+  await runSyncNow(colleague.account);
   inspector.interceptor = interceptPath('/inspections', replyWith(500, {}));
 
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('erected_not_released');
 });
@@ -57,7 +57,7 @@ test('keeps a pulled "not released" above an unsent release from a fast clock', 
 test('counts an unsent release from a slow clock after a "not released" that its author knew', async () => {
   const { inspector, scaffoldId } = await createSharedSite();
   await refuseRelease(inspector.account, scaffoldId);
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
   inspector.services.clock.advance(-HOUR_MS);
 
   await releaseScaffold(inspector.account, scaffoldId);
@@ -71,7 +71,7 @@ test('stores a different result that is saved under the id of an earlier inspect
   const refusal = { id, result: 'not_released', nextDeadline: null, remarks: 'Ties missing' } as const;
 
   await releaseScaffold(inspector.account, scaffoldId, refusal);
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   expect(await getScaffoldOverview(inspector.account, scaffoldId)).toMatchObject({
     status: 'erected_not_released',

@@ -4,7 +4,7 @@ import { countOutboxItems } from '@/domain/mutations';
 
 import { getErrorCode } from './errorCode';
 import { discardOutboxItem, listOutboxEntries, retryOutboxItem } from './outboxService';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 const refusal = replyWith(422, { code: 'validation_failed' });
 
@@ -13,7 +13,7 @@ async function createRefusedScaffoldWithCheck() {
   const { scaffoldId } = await addScaffold(phone.account);
   const checkId = await checkScaffold(phone.account, scaffoldId);
   phone.interceptor = interceptPath('/scaffolds', refusal);
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   phone.interceptor = null;
   return { account: phone.account, scaffoldId, checkId };
 }
@@ -49,7 +49,7 @@ test('sends the dependent entries with a retried one', async () => {
   const { account, scaffoldId } = await createRefusedScaffoldWithCheck();
 
   await retryOutboxItem(account, scaffoldId);
-  await synchronizeNow(account);
+  await runSyncNow(account);
 
   expect(await listOutboxEntries(account)).toEqual([]);
 });

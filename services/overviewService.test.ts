@@ -15,7 +15,7 @@ import { reportEvent } from './eventService';
 import { loadSnapshot, readSnapshot } from './overviewService';
 import { editScaffold } from './scaffoldService';
 import { editSite } from './siteService';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 const refusal = replyWith(403, { code: 'forbidden' });
 
@@ -36,7 +36,7 @@ test('does not count a failed release', async () => {
   await releaseScaffold(phone.account, scaffoldId);
   phone.interceptor = interceptPath('/inspections', refusal);
 
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
 
   expect(await getScaffoldStatus(phone.account, scaffoldId)).toBe('erected_not_released');
 });
@@ -46,7 +46,7 @@ test('keeps a failed "not released" in force', async () => {
   await refuseRelease(inspector.account, scaffoldId);
   inspector.interceptor = interceptPath('/inspections', refusal);
 
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   expect(await getScaffoldOverview(inspector.account, scaffoldId)).toMatchObject({
     status: 'erected_not_released',
@@ -61,7 +61,7 @@ test('does not count a failed closing, nor the release that acknowledges it', as
   await releaseScaffold(inspector.account, scaffoldId);
   inspector.interceptor = interceptPath('/closing', refusal);
 
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   expect(await getScaffoldOverview(inspector.account, scaffoldId)).toMatchObject({
     status: 'blocked',
@@ -72,10 +72,10 @@ test('does not count a failed closing, nor the release that acknowledges it', as
 test('keeps a storm that an offline release never saw', async () => {
   const { inspector, foreman, siteId, scaffoldId } = await createSharedSite();
   await reportEvent(foreman.account, { siteId, scaffoldIds: [scaffoldId], kind: 'storm', note: null });
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
   await releaseScaffold(inspector.account, scaffoldId);
 
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('blocked');
 });
@@ -95,7 +95,7 @@ test('lets the later inspection decide after the clock was set back', async () =
   inspector.services.clock.advance(-HOUR_MS);
   await refuseRelease(inspector.account, scaffoldId);
 
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   expect(await getScaffoldStatus(inspector.account, scaffoldId)).toBe('erected_not_released');
 });
@@ -111,7 +111,7 @@ test('keeps an unsent "not released" above an earlier release that the server sh
     return forward();
   });
 
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
 
   expect(await getScaffoldStatus(phone.account, scaffoldId)).toBe('erected_not_released');
 });
@@ -120,7 +120,7 @@ test('stays overdue when the clock is set back', async () => {
   const { foreman, scaffoldId } = await createSharedSite();
   foreman.server.clock.advance(8 * DAY_MS);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await getScaffoldStatus(foreman.account, scaffoldId)).toBe('overdue');
 });

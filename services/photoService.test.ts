@@ -9,13 +9,13 @@ import { MAX_PHOTO_CACHE_BYTES, trimPhotoCache } from './photoCleanup';
 import { getCachedPhotoPath } from './photoPaths';
 import { fetchPhotoPath, findPhotoPath, importPhoto } from './photoService';
 import { cleanUpStorage } from './storageCleanup';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 async function createPhotoOfAnotherMember() {
   const site = await createSharedSite();
   const defectId = await reportDefect(site.inspector.account, site.scaffoldId);
-  await synchronizeNow(site.inspector.account);
-  await synchronizeNow(site.foreman.account);
+  await runSyncNow(site.inspector.account);
+  await runSyncNow(site.foreman.account);
   const photo = (await findDefect(site.foreman.account, defectId))?.photos[0];
   if (!photo) throw new Error(`defect ${defectId} has no photo`);
   return { ...site, photo };
@@ -51,7 +51,7 @@ test('removes the downloaded photos of a lost site', async () => {
   await fetchPhotoPath(foreman.account, photo, 'full');
   await removeMember(inspector, siteId, foreman);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await findPhotoPath(foreman.account, photo, 'full')).toBeNull();
 });

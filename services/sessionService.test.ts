@@ -5,13 +5,13 @@ import { registerUser } from '@/dev/testing/testServer';
 
 import { listOutboxEntries } from './outboxService';
 import { restoreSession, signOut, startSession } from './sessionService';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 async function createExpiredPhoneWithUnsentSite() {
   const phone = await createTestPhone();
   await addScaffold(phone.account);
   phone.interceptor = replyWith(401, { code: 'unauthorized' });
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   phone.interceptor = null;
   return phone;
 }
@@ -25,7 +25,7 @@ test('ends the session on 401', async () => {
 test('resumes the outbox when the same account signs in again', async () => {
   const { services, user } = await createExpiredPhoneWithUnsentSite();
 
-  await synchronizeNow(await startSession(services, user.session));
+  await runSyncNow(await startSession(services, user.session));
 
   expect((await user.api.call('pullChanges')).scaffolds).toHaveLength(1);
 });

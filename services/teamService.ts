@@ -4,12 +4,12 @@ import type { Invitation, Role, Schemas } from '@/types/records';
 import type { Account } from './account';
 import { ApiError } from './api/apiError';
 import { listOutboxEntries } from './outboxService';
-import { synchronizeNow } from './sync/syncLoop';
+import { runSyncNow } from './sync/syncLoop';
 
 /** Syncs when an outbox entry matches, and rejects when one is still unsent afterwards. */
 async function sendEntries(account: Account, isMatch: (entry: OutboxEntry) => boolean): Promise<void> {
   if (!(await listOutboxEntries(account)).some(isMatch)) return;
-  await synchronizeNow(account);
+  await runSyncNow(account);
   const unsentEntry = (await listOutboxEntries(account)).find(isMatch);
   if (!unsentEntry) return;
   throw (
@@ -39,7 +39,7 @@ export async function inviteMember(
 ): Promise<Schemas['InvitationResult']> {
   await sendSiteIfUnsent(account, siteId);
   const { data } = await account.api.post<Schemas['InvitationResult']>(`/sites/${siteId}/members`, body);
-  void synchronizeNow(account);
+  void runSyncNow(account);
   return data;
 }
 
@@ -65,7 +65,7 @@ export async function acceptInvitation(
   body: Schemas['InvitationAcceptance'],
 ): Promise<string> {
   const { data } = await account.api.post<Schemas['AcceptedInvitation']>('/invitations/accept', body);
-  await synchronizeNow(account);
+  await runSyncNow(account);
   return data.site_id;
 }
 
@@ -77,12 +77,12 @@ export async function changeMemberRole(
 ): Promise<void> {
   await sendSiteIfUnsent(account, siteId);
   await account.api.patch(`/sites/${siteId}/members/${userId}`, { role } satisfies Schemas['RoleChange']);
-  void synchronizeNow(account);
+  void runSyncNow(account);
 }
 
 export async function removeMember(account: Account, siteId: string, userId: string): Promise<void> {
   await account.api.delete(`/sites/${siteId}/members/${userId}`);
-  void synchronizeNow(account);
+  void runSyncNow(account);
 }
 
 /** Sends waiting records first, since the server accepts none from a former member. */
@@ -93,5 +93,5 @@ export async function leaveSite(account: Account, siteId: string): Promise<void>
 
 export async function transferOwnership(account: Account, siteId: string, userId: string): Promise<void> {
   await account.api.put(`/sites/${siteId}/owner`, { user_id: userId } satisfies Schemas['OwnershipTransfer']);
-  void synchronizeNow(account);
+  void runSyncNow(account);
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { releaseScaffold } from '@/dev/testing/accountActions';
 import { openFromScaffold } from '@/dev/testing/checkActions';
 import { createReleasedDevice } from '@/dev/testing/siteScreens';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 const CONDITIONAL = { result: 'conditional', remarks: 'No material on lift 4' } as const;
 
@@ -22,7 +22,7 @@ test('shows an unsent inspection with its conditions and answers', async () => {
 test('says that a release which the server refused does not count', async () => {
   const phone = await createReleasedDevice();
   await releaseScaffold(phone.account, phone.scaffoldId, { ...CONDITIONAL, nextDeadline: '2028-01-01' });
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
 
   await openFromScaffold(phone, /Released with conditions/);
 

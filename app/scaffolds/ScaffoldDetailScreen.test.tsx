@@ -10,7 +10,7 @@ import {
   pressMenuAction,
 } from '@/dev/testing/siteScreens';
 import { buildScaffoldLink } from '@/domain/appLinks';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 test('a qualified person can start both kinds of inspection', async () => {
   await openScaffoldDetail(await createReleasedDevice());
@@ -42,7 +42,7 @@ test('a blocked scaffold lists the steps to a new release', async () => {
 test('a blocked scaffold names the qualified person to a foreman', async () => {
   const owner = await createReleasedDevice();
   await reportDefect(owner.account, owner.scaffoldId);
-  await synchronizeNow(owner.account);
+  await runSyncNow(owner.account);
 
   await openScaffoldDetail(await createForemanDevice(owner));
 

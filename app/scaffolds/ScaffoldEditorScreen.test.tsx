@@ -10,7 +10,7 @@ import {
   type ScaffoldDevice,
 } from '@/dev/testing/siteScreens';
 import { MAX_SCAFFOLD_COUNT } from '@/domain/limits';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 async function openNewEditor(phone?: ScaffoldDevice): Promise<void> {
   await openSiteDetail(phone ?? (await createReleasedDevice()));
@@ -101,7 +101,7 @@ test('names the scaffold limit before anything is typed', async () => {
       body: { client_id: phone.services.createUuid(), ...fields },
     });
   }
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
 
   await openNewEditor(phone);
 

@@ -7,7 +7,7 @@ import { createReleasedDevice, openSiteDetail, pressMenuAction } from '@/dev/tes
 import { MAX_SITE_COUNT } from '@/domain/limits';
 import { loadSnapshot } from '@/services/overviewService';
 import { editSite } from '@/services/siteService';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 async function openEditor(settings?: Partial<DeviceSettings>): Promise<TestDevice> {
   const phone = await createTestDevice('foreman', settings);
@@ -100,7 +100,7 @@ test('names the site limit before anything is typed', async () => {
       body: { client_id: phone.services.createUuid(), name: `Site ${index}` },
     });
   }
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   await renderApp(phone);
 
   await pressControl('Create site');

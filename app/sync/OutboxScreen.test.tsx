@@ -5,12 +5,12 @@ import { pressControl } from '@/dev/testing/formActions';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/renderApp';
 import { setOwnRole } from '@/dev/testing/siteScreens';
 import { listOutboxEntries } from '@/services/outboxService';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 async function createDeviceWithScaffold() {
   const phone = await createTestDevice();
   const ids = await addScaffold(phone.account);
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   return { ...phone, ...ids };
 }
 
@@ -24,7 +24,7 @@ async function openRefusedInspection() {
   const phone = await createDeviceWithScaffold();
   await releaseScaffold(phone.account, phone.scaffoldId);
   await setOwnRole(phone, 'foreman');
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   await openOutbox(phone);
   return phone;
 }

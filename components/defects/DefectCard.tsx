@@ -25,7 +25,7 @@ export function DefectCard({ defect }: { defect: Stored<Defect> }) {
         <View style={styles.pills}>
           <DefectPill defect={defect} />
           {defect.sync_state === 'failed' && (
-            <Pill tone="red" icon="cloud-offline" label={t('terms.syncState.failed')} />
+            <Pill {...UNSENT_APPEARANCE.failed} label={t('terms.syncState.failed')} />
           )}
         </View>
       </View>

@@ -10,7 +10,7 @@ import {
 import { closeDefect } from '@/services/defectService';
 import { reportEvent } from '@/services/eventService';
 import { editSite } from '@/services/siteService';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 async function openBanner(phone: ScaffoldDevice) {
   await openScaffoldDetail(phone);
@@ -26,7 +26,7 @@ async function createOfflineDevice(): Promise<ScaffoldDevice> {
 /** The server then refuses the phone's unsent qualified inspections. */
 async function syncAsForeman(phone: ScaffoldDevice): Promise<void> {
   await setOwnRole(phone, 'foreman');
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
 }
 
 test('green gives the date, the load and the inspector', async () => {
@@ -109,7 +109,7 @@ test('a failed "not released" stays in force and names the site manager', async 
 test('a failed release does not count', async () => {
   const phone = await createReleasedDevice();
   await refuseRelease(phone.account, phone.scaffoldId);
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   await releaseScaffold(phone.account, phone.scaffoldId);
   await syncAsForeman(phone);
 

@@ -7,7 +7,7 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { useAccount } from '@/contexts/AccountContext';
 import { useHasSynced } from '@/hooks/useSnapshot';
 import { useHasSyncError, useIsOffline } from '@/hooks/useSyncStatus';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 /** "No sites yet" is only true once the server has answered. */
 export function NoSitesState() {
@@ -38,7 +38,7 @@ export function NoSitesState() {
       title={t('sites.download.failedTitle')}
       message={t('sites.download.failedMessage')}
     >
-      <Button icon="refresh" label={t('common.retry')} onPress={() => synchronizeNow(account)} />
+      <Button icon="refresh" label={t('common.retry')} onPress={() => runSyncNow(account)} />
       <Button variant="text" label={t('sites.create')} onPress={openEditor} />
     </EmptyState>
   );

@@ -10,7 +10,7 @@ import type { Account } from '@/services/account';
 import { closeDefect } from '@/services/defectService';
 import { importPhoto } from '@/services/photoService';
 import { createSite } from '@/services/siteService';
-import { synchronize } from '@/services/sync/syncLoop';
+import { runSync } from '@/services/sync/syncLoop';
 import type { PhotoKind } from '@/types/records';
 
 export interface HistorySize {
@@ -87,7 +87,7 @@ export async function recordSiteHistory(
       if (weekday === 2 && remainingUris.length > 0)
         await recordClosedDefect(account, scaffoldId, remainingUris);
     }
-    await synchronize(account);
+    await runSync(account);
   }
   return { siteId, range: { from, to: addDays(from, dayCount - 1) } };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildScaffoldLink } from '@/domain/appLinks';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 import type { NewScaffold, Role } from '@/types/records';
 
 import { addScaffold, releaseScaffold } from './accountActions';
@@ -16,7 +16,7 @@ export async function createReleasedDevice(fields?: Partial<NewScaffold>): Promi
   const phone = await createTestDevice();
   const ids = await addScaffold(phone.account, fields);
   await releaseScaffold(phone.account, ids.scaffoldId);
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   return { ...phone, ...ids };
 }
 
@@ -24,7 +24,7 @@ export async function createReleasedDevice(fields?: Partial<NewScaffold>): Promi
 export async function createForemanDevice(owner: ScaffoldDevice): Promise<ScaffoldDevice> {
   const foreman = await createTestDevice('foreman', undefined, owner.server);
   await addMember(owner.server, owner.user, owner.siteId, foreman.user);
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
   return { ...owner, ...foreman };
 }
 

@@ -4,7 +4,7 @@ import { createSettableClock } from '@/dev/standIns/clock';
 import { createCoreStandIns, type CoreStandIns } from '@/dev/standIns/coreServices';
 import type { Account } from '@/services/account';
 import { closeSession, restoreSession, startSession } from '@/services/sessionService';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 import type { Role } from '@/types/records';
 
 import { addScaffold, releaseScaffold } from './accountActions';
@@ -85,9 +85,9 @@ export async function createSharedSite() {
   const foreman = await createTestPhone('foreman', inspector.server);
   const { siteId, scaffoldId } = await addScaffold(inspector.account);
   await releaseScaffold(inspector.account, scaffoldId);
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
   await addMember(inspector.server, inspector.user, siteId, foreman.user);
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
   inspector.requests.length = 0;
   foreman.requests.length = 0;
   return { inspector, foreman, siteId, scaffoldId };

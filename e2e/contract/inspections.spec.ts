@@ -10,7 +10,7 @@ import {
   buildRelease,
   DAILY_ANSWERS,
   QUALIFIED_ANSWERS,
-  withFirstAnswerNo,
+  setFirstAnswerToNo,
 } from '../support/requestBodies';
 import { expect, expectFieldError, expectRefusal, pullScaffold, test } from './fixtures';
 
@@ -42,7 +42,7 @@ test('a conditional release allows a "no"', async ({ owner, scaffold }) => {
   const fields = {
     result: 'conditional',
     remarks: 'No material on lift 4',
-    answers: withFirstAnswerNo(QUALIFIED_ANSWERS),
+    answers: setFirstAnswerToNo(QUALIFIED_ANSWERS),
   } as const;
 
   await owner.api.call('createInspection', { body: buildRelease(scaffold, fields) });
@@ -84,7 +84,7 @@ for (const role of ['foreman', 'site_manager'] as const) {
 const INVALID_CHECKS: [string, string, Partial<NewInspection>][] = [
   ['7 answers', 'answers', { answers: DAILY_ANSWERS.slice(0, 7) }],
   ['only "n/a"', 'answers', { answers: DAILY_ANSWERS.map((answer) => ({ ...answer, value: 'na' })) }],
-  ['"ok" despite a "no"', 'result', { answers: withFirstAnswerNo(DAILY_ANSWERS) }],
+  ['"ok" despite a "no"', 'result', { answers: setFirstAnswerToNo(DAILY_ANSWERS) }],
   ['a deadline', 'next_deadline', { next_deadline: TODAY }],
 ];
 
@@ -100,7 +100,7 @@ for (const [description, field, fields] of INVALID_CHECKS) {
 const INVALID_RELEASES: [string, string, Partial<NewInspection>][] = [
   ['no signature', 'signature_name', { signature_name: null }],
   ['no reason', 'reason', { reason: null }],
-  ['a "no"', 'result', { answers: withFirstAnswerNo(QUALIFIED_ANSWERS) }],
+  ['a "no"', 'result', { answers: setFirstAnswerToNo(QUALIFIED_ANSWERS) }],
   ['conditions that are not stated', 'remarks', { result: 'conditional' }],
   ['no deadline', 'next_deadline', { next_deadline: null }],
   ['a deadline before its date', 'next_deadline', { next_deadline: addDays(TODAY, -2) }],

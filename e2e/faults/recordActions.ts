@@ -9,7 +9,7 @@ import { saveDailyCheck, saveQualifiedInspection } from '@/services/inspectionSe
 import { importPhoto } from '@/services/photoService';
 import type { DefectColor, PhotoDeclaration, PhotoKind } from '@/types/records';
 
-import { DAILY_ANSWERS, QUALIFIED_ANSWERS, withFirstAnswerNo } from '../support/requestBodies';
+import { DAILY_ANSWERS, QUALIFIED_ANSWERS, setFirstAnswerToNo } from '../support/requestBodies';
 import type { Phone } from './phone';
 import { describeChange, describeMarkedRecord, type SavedRecord } from './savedRecords';
 import type { World } from './world';
@@ -67,7 +67,7 @@ export async function checkScaffold(context: ScaffoldContext): Promise<void> {
   const [id, marker] = [world.random.drawUuid(), world.createMarker()];
   const hasFinding = world.random.drawBoolean(0.4);
   if (hasFinding) await reportDefect(context, world.random.pickItem(['green', 'yellow', 'red']), id);
-  const answers = hasFinding ? withFirstAnswerNo(DAILY_ANSWERS) : DAILY_ANSWERS;
+  const answers = hasFinding ? setFirstAnswerToNo(DAILY_ANSWERS) : DAILY_ANSWERS;
   await saveDailyCheck(phone.account, {
     id,
     scaffold: overview.scaffold,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 import { reportDefect } from './recordActions';
 import { countServerCopies } from './savedRecords';
@@ -46,7 +46,7 @@ async function runRestoreScenario(schedule: Schedule): Promise<void> {
   const phone = world.random.pickItem(schedule.phones);
   const overview = world.random.pickItem(phone.snapshot.sites.flatMap((site) => site.scaffolds));
   await reportDefect({ world, phone, overview }, 'red');
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   const records = [...phone.savedRecords];
   async function assertCopyCount(expectedCount: number, moment: string): Promise<void> {
     for (const record of records) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { retryOutboxItem } from '@/services/outboxService';
-import { synchronize, synchronizeNow } from '@/services/sync/syncLoop';
+import { runSync, runSyncNow } from '@/services/sync/syncLoop';
 
 import { assertNoRecordLost, assertPhoneAgrees, assertPhotosMatch } from './assertions';
 import { Phone } from './phone';
@@ -133,7 +133,7 @@ export class Schedule {
         if (!phone.isSignedIn) await phone.signIn();
         const hasPendingEntry = () => phone.snapshot.outbox.some((entry) => entry.state === 'pending');
         const hadPendingEntry = hasPendingEntry();
-        await phone.runTask(() => synchronize(phone.account));
+        await phone.runTask(() => runSync(phone.account));
         isSettled &&=
           !hadPendingEntry && !hasPendingEntry() && phone.account.status.getState().syncError === null;
       }
@@ -202,11 +202,8 @@ export class Schedule {
       }, killBoundary);
     }
     // A phone that waits for a slow reply only notes the request; awaiting its run here would never end.
-    if (phone.isBusy) return void synchronize(phone.account);
+    if (phone.isBusy) return void runSync(phone.account);
     world.logEvent('sync', phone.name);
-    await phone.runTask(
-      () => (random.drawBoolean(0.5) ? synchronizeNow : synchronize)(phone.account),
-      killBoundary,
-    );
+    await phone.runTask(() => (random.drawBoolean(0.5) ? runSyncNow : runSync)(phone.account), killBoundary);
   }
 }

@@ -62,7 +62,7 @@ export const QUALIFIED_ANSWERS = answerYes(
   getQualifiedSections('en').flatMap((section) => section.questions),
 );
 
-export function withFirstAnswerNo(answers: Answer[]): Answer[] {
+export function setFirstAnswerToNo(answers: Answer[]): Answer[] {
   return answers.map((answer, index) => (index === 0 ? { ...answer, value: 'no' } : answer));
 }
 

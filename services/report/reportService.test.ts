@@ -17,7 +17,7 @@ import {
 } from '@/dev/testing/testPhone';
 import { closeDefect } from '@/services/defectService';
 import { reportEvent } from '@/services/eventService';
-import { synchronizeNow } from '@/services/sync/syncLoop';
+import { runSyncNow } from '@/services/sync/syncLoop';
 import type { Language } from '@/types/records';
 
 import { buildReport, REPORT_LIMITS, ReportTooLargeError } from './reportService';
@@ -46,8 +46,8 @@ async function createSiteWithRemotePhotos() {
   await reportDefect(account, site.scaffoldId, {
     photos: [await takePhoto(account), await takePhoto(account)],
   });
-  await synchronizeNow(account);
-  await synchronizeNow(site.inspector.account);
+  await runSyncNow(account);
+  await runSyncNow(site.inspector.account);
   site.inspector.requests.length = 0;
   return site;
 }
@@ -123,7 +123,7 @@ test('marks a rejected release and never prints it in green', async () => {
   const { siteId, scaffoldId } = await addScaffold(phone.account);
   await releaseScaffold(phone.account, scaffoldId);
   phone.interceptor = interceptPath('/inspections', replyWith(403, { code: 'forbidden', message: '' }));
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
 
   const { text, html } = await exportReport(phone, siteId);
 
@@ -135,7 +135,7 @@ test('shows both times of a record that reached the server over an hour late', a
   const { inspector, siteId, scaffoldId } = await createSharedSite();
   await checkScaffold(inspector.account, scaffoldId);
   advanceTime(inspector, 2 * HOUR_MS);
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   const { text } = await exportReport(inspector, siteId);
 

@@ -3,7 +3,7 @@ import { createSharedSite, dropRequest, type TestPhone } from '@/dev/testing/tes
 import { listOutboxEntries } from '@/services/outboxService';
 
 import { startAutomaticSync } from './automaticSync';
-import { synchronizeNow } from './syncLoop';
+import { runSyncNow } from './syncLoop';
 
 const stopFunctions: (() => void)[] = [];
 
@@ -23,7 +23,7 @@ test("pulls another member's block when the server announces it", async () => {
   await startSyncing(foreman);
 
   await reportDefect(inspector.account, scaffoldId);
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
   await jest.advanceTimersByTimeAsync(10);
 
   expect(await getScaffoldStatus(foreman.account, scaffoldId)).toBe('blocked');

@@ -2,7 +2,7 @@ import { type Account, subscribeToChanges } from '@/services/account';
 import { logError } from '@/utils/logError';
 
 import { startLiveUpdates } from './liveUpdates';
-import { getRetryDelayMs, synchronize, synchronizeNow } from './syncLoop';
+import { getRetryDelayMs, runSync, runSyncNow } from './syncLoop';
 
 /** A mobile connection can drop without closing the WebSocket, so the phone also pulls at this interval. */
 const POLL_INTERVAL_MS = 60_000;
@@ -14,7 +14,7 @@ export function startAutomaticSync(account: Account): () => void {
 
   function scheduleSync(delayMs: number): void {
     clearTimeout(timer);
-    if (!isStopped) timer = setTimeout(() => void synchronize(account), Math.min(delayMs, POLL_INTERVAL_MS));
+    if (!isStopped) timer = setTimeout(() => void runSync(account), Math.min(delayMs, POLL_INTERVAL_MS));
   }
 
   const unsubscribeFromStatus = account.status.subscribe((status, previous) => {
@@ -25,10 +25,10 @@ export function startAutomaticSync(account: Account): () => void {
       .catch(logError);
   });
   const unsubscribeFromChanges = subscribeToChanges(account, ({ isUserAction }) => {
-    if (isUserAction) void synchronize(account);
+    if (isUserAction) void runSync(account);
   });
   const stopLiveUpdates = startLiveUpdates(account);
-  void synchronizeNow(account);
+  void runSyncNow(account);
 
   return () => {
     isStopped = true;

@@ -10,7 +10,7 @@ import { updateNotifications } from '@/services/reminders/notificationService';
 import { closeSession } from '@/services/sessionService';
 
 import { runBackgroundSync } from './backgroundSync';
-import { synchronizeNow } from './syncLoop';
+import { runSyncNow } from './syncLoop';
 
 let inspector: TestDevice;
 let foreman: TestDevice;
@@ -18,7 +18,7 @@ let siteId: string;
 let scaffoldId: string;
 
 async function syncInBackground() {
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
   await runBackgroundSync(foreman.services);
   return foreman.services.device.getRecords();
 }
@@ -28,7 +28,7 @@ beforeEach(async () => {
   foreman = await createTestDevice('foreman', {}, inspector.server);
   ({ siteId, scaffoldId } = await addScaffold(inspector.account));
   await releaseScaffold(inspector.account, scaffoldId);
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
   await addMember(inspector.server, inspector.user, siteId, foreman.user);
 });
 
@@ -73,8 +73,8 @@ test('joins the scaffolds of one storm in one notification', async () => {
 test('sends no notification for a block that arrived with the app open', async () => {
   const { account, services } = foreman;
   await reportDefect(inspector.account, scaffoldId);
-  await synchronizeNow(inspector.account);
-  await synchronizeNow(account);
+  await runSyncNow(inspector.account);
+  await runSyncNow(account);
   await updateNotifications(account, services.notifier, await loadSnapshot(account), {
     isInBackground: false,
   });

@@ -2,7 +2,7 @@ import type { Account } from '@/services/account';
 import type { LiveSocket } from '@/services/device/types';
 
 import { computeRetryDelayMs } from './backoff';
-import { synchronize, synchronizeNow } from './syncLoop';
+import { runSync, runSyncNow } from './syncLoop';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const MAX_RECONNECT_DELAY_MS = 30_000;
@@ -21,13 +21,13 @@ export function startLiveUpdates(account: Account): () => void {
       onOpen: () => socket.send(JSON.stringify({ token: account.token })),
       onMessage: () => {
         if (isStopped) return;
-        void (failureCount > 0 ? synchronizeNow(account) : synchronize(account));
+        void (failureCount > 0 ? runSyncNow(account) : runSync(account));
         failureCount = 0;
       },
       onClose: (code) => {
         if (isStopped) return;
         // Only a 401 of the HTTP API ends the session.
-        if (code === UNAUTHORIZED_CLOSE_CODE) void synchronize(account);
+        if (code === UNAUTHORIZED_CLOSE_CODE) void runSync(account);
         failureCount += 1;
         reconnectTimer = setTimeout(
           connectSocket,

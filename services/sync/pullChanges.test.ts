@@ -18,7 +18,7 @@ import { editSite } from '@/services/siteService';
 import type { SyncPage } from '@/types/records';
 
 import { pullChanges } from './pullChanges';
-import { synchronizeNow } from './syncLoop';
+import { runSyncNow } from './syncLoop';
 
 function changePage(changes: Partial<SyncPage>): Interceptor {
   return async (_request, forward) => {
@@ -31,7 +31,7 @@ test("leaves an unsent edit on top of another member's edit", async () => {
   const { inspector, foreman, scaffoldId } = await createSharedSite();
   await editScaffold(foreman.account, scaffoldId, { label: 'North gable' });
   await editScaffold(inspector.account, scaffoldId, { location_text: 'Street side' });
-  await synchronizeNow(inspector.account);
+  await runSyncNow(inspector.account);
 
   await pullChanges(foreman.account);
 
@@ -53,7 +53,7 @@ test('shows no status for a site that it has only in part', async () => {
     })(request, forward);
   };
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await getScaffoldOverview(foreman.account, scaffoldId)).toMatchObject({
     status: 'loading',
@@ -66,7 +66,7 @@ test('ignores a login page in place of a pull', async () => {
   const before = await loadSnapshot(foreman.account);
   foreman.interceptor = replyWith(200, '<html></html>');
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await loadSnapshot(foreman.account)).toEqual(before);
 });
@@ -76,7 +76,7 @@ test('removes a lost site and keeps its unsent entries', async () => {
   await checkScaffold(foreman.account, scaffoldId);
   await removeMember(inspector, siteId, foreman);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await loadSnapshot(foreman.account)).toMatchObject({
     sites: [],
@@ -88,10 +88,10 @@ test('puts a failed block back in force when the site returns', async () => {
   const { inspector, foreman, siteId, scaffoldId } = await createSharedSite();
   await reportDefect(foreman.account, scaffoldId);
   await removeMember(inspector, siteId, foreman);
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
   await addMember(inspector.server, inspector.user, siteId, foreman.user);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await getScaffoldOverview(foreman.account, scaffoldId)).toMatchObject({
     status: 'blocked',
@@ -104,7 +104,7 @@ test('removes a site that was lost between its push and its first pull', async (
   const successor = await createTestPhone('site_manager', creator.server);
   const { siteId } = await addScaffold(creator.account);
   creator.interceptor = interceptPath('/sync', dropRequest);
-  await synchronizeNow(creator.account);
+  await runSyncNow(creator.account);
   await addMember(creator.server, creator.user, siteId, successor.user);
   await creator.user.api.call('transferOwnership', {
     path: { site_id: siteId },
@@ -113,7 +113,7 @@ test('removes a site that was lost between its push and its first pull', async (
   await removeMember(successor, siteId, creator);
   creator.interceptor = null;
 
-  await synchronizeNow(creator.account);
+  await runSyncNow(creator.account);
 
   expect((await loadSnapshot(creator.account)).sites).toEqual([]);
 });
@@ -126,11 +126,11 @@ test('keeps nothing of a lost site that returns only for the time of a push', as
   await addMember(inspector.server, inspector.user, siteId, foreman.user);
   await setMemberRole(inspector, siteId, foreman, 'site_manager');
   foreman.interceptor = interceptPath('/sync', dropRequest);
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
   await removeMember(inspector, siteId, foreman);
   foreman.interceptor = null;
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await loadSnapshot(foreman.account)).toMatchObject({ sites: [], outbox: [] });
 });
@@ -138,7 +138,7 @@ test('keeps nothing of a lost site that returns only for the time of a push', as
 test('queues sent entries again when the epoch changes', async () => {
   const { foreman, scaffoldId } = await createSharedSite();
   const checkId = await checkScaffold(foreman.account, scaffoldId);
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
   foreman.interceptor = changePage({ epoch: 'restored' });
 
   await pullChanges(foreman.account);
@@ -158,7 +158,7 @@ test("reports the device clock's offset", async () => {
 test('clears the network error with the first page', async () => {
   const phone = await createTestPhone();
   phone.interceptor = dropRequest;
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
   phone.interceptor = null;
 
   await pullChanges(phone.account);

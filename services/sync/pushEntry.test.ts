@@ -3,7 +3,7 @@ import { createSharedSite, dropReply, dropRequest, interceptPath, replyWith } fr
 import { listOutboxEntries } from '@/services/outboxService';
 import { getOwnPhotoPath } from '@/services/photoPaths';
 
-import { synchronizeNow } from './syncLoop';
+import { runSyncNow } from './syncLoop';
 
 test.each([
   ['a network error', dropRequest],
@@ -18,7 +18,7 @@ test.each([
   await checkScaffold(foreman.account, scaffoldId);
   foreman.interceptor = interceptPath('/inspections', interceptor);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toMatchObject([{ state: 'pending' }]);
 });
@@ -32,7 +32,7 @@ test.each([
   await checkScaffold(foreman.account, scaffoldId);
   foreman.interceptor = interceptPath('/inspections', replyWith(status, { code }));
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toMatchObject([{ state: 'failed', errorCode: code }]);
 });
@@ -42,7 +42,7 @@ test('completes an entry from the pull when its reply was lost', async () => {
   await checkScaffold(foreman.account, scaffoldId);
   foreman.interceptor = interceptPath('/inspections', dropReply);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
 });
@@ -52,7 +52,7 @@ test('keeps a photo pending when only its declaration was pulled', async () => {
   await reportDefect(foreman.account, scaffoldId);
   foreman.interceptor = interceptPath('/photos', dropRequest);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toMatchObject([
     { state: 'pending', mutation: { kind: 'upload_photo' } },
@@ -68,7 +68,7 @@ test('fails a photo whose stored SHA-256 differs from the file', async () => {
     replyWith(201, { client_id: photo.client_id, sha256: '00' }),
   );
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toMatchObject([{ errorCode: 'photo_mismatch' }]);
 });
@@ -79,7 +79,7 @@ test('fails a photo whose file is gone', async () => {
   await reportDefect(foreman.account, scaffoldId, { photos: [photo] });
   await foreman.services.files.remove(getOwnPhotoPath(foreman.account, photo.client_id, 'full'));
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toMatchObject([{ errorCode: 'photo_missing' }]);
 });
@@ -93,7 +93,7 @@ test('uploads a photo with the multipart content type and a longer timeout', asy
     return forward();
   });
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(uploads).toEqual([{ contentType: 'multipart/form-data', timeout: 180_000 }]);
 });

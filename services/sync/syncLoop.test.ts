@@ -12,7 +12,7 @@ import { reportEvent } from '@/services/eventService';
 import { listOutboxEntries } from '@/services/outboxService';
 
 import { computeRetryDelayMs } from './backoff';
-import { getRetryDelayMs, synchronize, synchronizeNow } from './syncLoop';
+import { getRetryDelayMs, runSync, runSyncNow } from './syncLoop';
 
 const serverError = replyWith(500, { code: 'internal_error' });
 
@@ -22,7 +22,7 @@ test('pushes records in creation order, pulls, then uploads photos', async () =>
   await reportDefect(account, scaffoldId);
   await checkScaffold(account, scaffoldId);
 
-  await synchronizeNow(account);
+  await runSyncNow(account);
 
   expect(requests).toEqual([
     'post /sites',
@@ -40,7 +40,7 @@ test('pushes an independent entry past one that gets 500', async () => {
   await reportDefect(foreman.account, scaffoldId);
   foreman.interceptor = interceptPath('/inspections', serverError);
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toMatchObject([{ id: checkId }]);
 });
@@ -51,7 +51,7 @@ test('holds back an entry while its scaffold is unsent', async () => {
   await checkScaffold(phone.account, scaffoldId);
   phone.interceptor = interceptPath('/scaffolds', serverError);
 
-  await synchronizeNow(phone.account);
+  await runSyncNow(phone.account);
 
   expect(phone.requests).toEqual(['post /sites', 'post /scaffolds', 'get /sync']);
 });
@@ -60,9 +60,9 @@ test('does not repeat an entry during its back-off', async () => {
   const { foreman, scaffoldId } = await createSharedSite();
   await checkScaffold(foreman.account, scaffoldId);
   foreman.interceptor = interceptPath('/inspections', serverError);
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
 
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
 
   expect(foreman.requests).toEqual(['post /inspections', 'get /sync', 'get /sync']);
 });
@@ -71,11 +71,11 @@ test('repeats an entry once its back-off has passed', async () => {
   const { foreman, scaffoldId } = await createSharedSite();
   await checkScaffold(foreman.account, scaffoldId);
   foreman.interceptor = interceptPath('/inspections', serverError);
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
   foreman.interceptor = null;
 
   foreman.services.clock.advance((await getRetryDelayMs(foreman.account)) ?? 0);
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
 });
@@ -84,11 +84,11 @@ test('ends the back-off when the clock is set back', async () => {
   const { foreman, scaffoldId } = await createSharedSite();
   await checkScaffold(foreman.account, scaffoldId);
   foreman.interceptor = dropRequest;
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
   foreman.interceptor = null;
 
   foreman.services.clock.advance(-HOUR_MS);
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
 });
@@ -97,10 +97,10 @@ test('ends the back-off on request', async () => {
   const { foreman, scaffoldId } = await createSharedSite();
   await checkScaffold(foreman.account, scaffoldId);
   foreman.interceptor = dropRequest;
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
   foreman.interceptor = null;
 
-  await synchronizeNow(foreman.account);
+  await runSyncNow(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
 });
@@ -126,11 +126,11 @@ test('sends a new record before the remaining photos', async () => {
   foreman.interceptor = interceptPath('/photos', async (_request, forward) => {
     foreman.interceptor = null;
     await reportEvent(account, { siteId, scaffoldIds: [scaffoldId], kind: 'unused_today', note: null });
-    void synchronize(account);
+    void runSync(account);
     return forward();
   });
 
-  await synchronizeNow(account);
+  await runSyncNow(account);
 
   expect(foreman.requests.slice(-4)).toEqual(['post /photos', 'post /events', 'get /sync', 'post /photos']);
 });
@@ -143,12 +143,12 @@ test('interrupts a stalled upload for a new block, and uploads the photo afterwa
     foreman.interceptor = null;
     const abortEvent = new Promise((resolve) => request.signal?.addEventListener?.('abort', resolve));
     await reportEvent(account, { siteId, scaffoldIds: [scaffoldId], kind: 'storm', note: null });
-    void synchronize(account);
+    void runSync(account);
     await abortEvent;
     return dropRequest(request, forward);
   });
 
-  await synchronizeNow(account);
+  await runSyncNow(account);
 
   expect(foreman.requests.slice(-4)).toEqual(['post /photos', 'post /events', 'get /sync', 'post /photos']);
 });
@@ -158,12 +158,12 @@ test('sends an entry whose request was under way when the app was killed', async
   await checkScaffold(foreman.account, scaffoldId);
   await new Promise<void>((resolve) => {
     foreman.interceptor = () => new Promise(() => resolve());
-    void synchronize(foreman.account);
+    void runSync(foreman.account);
   });
   foreman.interceptor = null;
   await restartApp(foreman);
 
-  await synchronize(foreman.account);
+  await runSync(foreman.account);
 
   expect(await listOutboxEntries(foreman.account)).toEqual([]);
 });

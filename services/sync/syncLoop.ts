@@ -112,19 +112,19 @@ async function runPasses(account: Account): Promise<void> {
  * Pushes records, pulls, then uploads photos. Calls during a run share it and add one more pass.
  * Never rejects: a failure is in `account.status`, and its entries stay pending.
  */
-export function synchronize(account: Account): Promise<void> {
+export function runSync(account: Account): Promise<void> {
   const state = getLoopState(account);
   state.isRerunRequested = true;
   state.currentRun ??= Promise.resolve().then(() => runPasses(account));
   return state.currentRun;
 }
 
-/** Like `synchronize`, but ends every back-off first: for a reconnect, the foreground and pull to refresh. */
-export function synchronizeNow(account: Account): Promise<void> {
+/** Like `runSync`, but ends every back-off first: for a reconnect, the foreground and pull to refresh. */
+export function runSyncNow(account: Account): Promise<void> {
   const state = getLoopState(account);
   state.backoffByEntryId.clear();
   state.failedPassCount = 0;
-  return synchronize(account);
+  return runSync(account);
 }
 
 /** Resolves to the time until the next attempt is due, or to null when nothing waits. */
