@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Chevron } from '@/components/ui/Chevron';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { UNSENT_APPEARANCE } from '@/constants/statusAppearance';
 import { spacing } from '@/constants/theme';
 import type { Defect, Stored } from '@/types/records';
 
