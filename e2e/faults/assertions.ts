@@ -54,7 +54,7 @@ export async function assertNoRecordLost(world: World, phone: Phone): Promise<vo
 async function listServerStatuses(world: World, sites: ServerSite[]): Promise<Record<string, string>> {
   const rows = await world.backend.query<{ id: string; status: string }>(
     `SELECT scaffolds.id, concat_ws(' until ',
-       CASE WHEN state = 'dismantled' THEN state WHEN archived THEN 'archived'
+       CASE WHEN state = 'dismantled' THEN state WHEN archived_at IS NOT NULL THEN 'archived'
             WHEN state = 'released' AND valid_until < $2 THEN 'overdue' ELSE state END, valid_until) AS status
      FROM scaffolds JOIN sites ON sites.id = site_id WHERE site_id = ANY($1)`,
     [sites.map((site) => site.id), toCalendarDate(new Date(world.timeMs))],
