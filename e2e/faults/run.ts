@@ -12,6 +12,8 @@ import type { ScheduleResult, WorkerTask } from './worker';
 
 const MAX_DEFAULT_WORKER_COUNT = 4;
 const PROGRESS_INTERVAL = 100;
+/** The simulated phones' databases last as long as their process, and sql.js runs out of file descriptors. */
+const MAX_SCHEDULES_PER_PROCESS = 100;
 
 function printLine(text: string): void {
   process.stdout.write(`${text}\n`);
@@ -52,6 +54,12 @@ async function runWorker(task: WorkerTask, onResult: (result: ScheduleResult) =>
   if (exitCode !== 0) throw new Error(`worker ${task.workerIndex} exited with code ${exitCode}`);
 }
 
+async function runInBatches(task: WorkerTask, onResult: (result: ScheduleResult) => void): Promise<void> {
+  for (let index = 0; index < task.seeds.length; index += MAX_SCHEDULES_PER_PROCESS) {
+    await runWorker({ ...task, seeds: task.seeds.slice(index, index + MAX_SCHEDULES_PER_PROCESS) }, onResult);
+  }
+}
+
 function printFailure({ seed, failure }: ScheduleResult, includesTrace: boolean): void {
   if (!failure) return;
   if (includesTrace) printLine(failure.trace.join('\n'));
@@ -80,7 +88,7 @@ async function runSchedules(): Promise<void> {
   const seeds = Array.from({ length: scheduleCount }, (_, index) => firstSeed + index);
   const results: ScheduleResult[] = [];
   const workers = Array.from({ length: workerCount }, (_, workerIndex) =>
-    runWorker(
+    runInBatches(
       { workerIndex, executables, seeds: seeds.filter((seed) => seed % workerCount === workerIndex) },
       (result) => {
         results.push(result);
