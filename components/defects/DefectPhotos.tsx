@@ -101,6 +101,8 @@ export function DefectPhotos({ defect }: { defect: Defect }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { gap: 6 },
   largePhoto: {
+    // A press that began on the loading indicator would be lost when the photo replaces it.
+    pointerEvents: 'box-only',
     aspectRatio: 4 / 3,
     overflow: 'hidden',
     borderRadius: radius.card,
