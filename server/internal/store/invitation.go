@@ -15,9 +15,6 @@ import (
 	"standfest/server/internal/mail"
 )
 
-// errReadOnly rolls back a site transaction that only read, so that it costs no version and wakes no phone.
-var errReadOnly = errors.New("transaction wrote nothing")
-
 // Invitation waits for the account with its address to enter the mailed code.
 type Invitation struct {
 	ID        uuid.UUID
@@ -30,10 +27,17 @@ type Invitation struct {
 	ExpiresAt time.Time
 }
 
+func requireInviter(membership domain.Membership) error {
+	if !membership.CanInvite() {
+		return domain.Errorf(domain.CodeForbidden, "role %s may not manage invitations", membership.Role)
+	}
+	return nil
+}
+
 func (s *Store) runInviterTransaction(ctx context.Context, caller Caller, siteID uuid.UUID, write func(*SiteTransaction) error) error {
 	return s.RunSiteTransaction(ctx, siteID, caller.UserID, func(tx *SiteTransaction) error {
-		if !tx.Membership.CanInvite() {
-			return domain.Errorf(domain.CodeForbidden, "role %s may not manage invitations", tx.Membership.Role)
+		if err := requireInviter(tx.Membership); err != nil {
+			return err
 		}
 		return write(tx)
 	})
@@ -88,18 +92,20 @@ func (tx *SiteTransaction) issueInvitation(caller Caller, invitation Invitation)
 
 // ListInvitations returns the unexpired invitations, oldest first.
 func (s *Store) ListInvitations(ctx context.Context, caller Caller, siteID uuid.UUID) ([]api.Invitation, error) {
-	invitations := []api.Invitation{}
-	err := s.runInviterTransaction(ctx, caller, siteID, func(tx *SiteTransaction) error {
-		err := tx.db.Model(&Invitation{}).Where("site_id = ? AND expires_at > ?", siteID, tx.now).Order("created_at, id").Find(&invitations).Error
-		if err != nil {
-			return fmt.Errorf("list invitations to site %s: %w", siteID, err)
-		}
-		return errReadOnly
-	})
-	if errors.Is(err, errReadOnly) {
-		return invitations, nil
+	db := s.db.WithContext(ctx)
+	membership, err := loadMembership(db, siteID, caller.UserID)
+	if err != nil {
+		return nil, err
 	}
-	return nil, err
+	if err := requireInviter(membership); err != nil {
+		return nil, err
+	}
+	invitations := []api.Invitation{}
+	err = db.Model(&Invitation{}).Where("site_id = ? AND expires_at > ?", siteID, s.clock.Now(ctx)).Order("created_at, id").Find(&invitations).Error
+	if err != nil {
+		return nil, fmt.Errorf("list invitations to site %s: %w", siteID, err)
+	}
+	return invitations, nil
 }
 
 // ResendInvitation replaces the code and renews the expiry.

@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"standfest/server/api"
 	"standfest/server/internal/domain"
@@ -50,6 +51,20 @@ func (s *Store) TransferOwnership(ctx context.Context, callerID, siteID, memberI
 		}
 		return tx.updateSite(columnChanges{"owner_id": memberID})
 	})
+}
+
+// loadMembership is the access check of a read, and takes no lock. A non-member gets not_found.
+func loadMembership(db *gorm.DB, siteID, userID uuid.UUID) (domain.Membership, error) {
+	var membership domain.Membership
+	err := db.Raw(`SELECT m.role, s.owner_id = m.user_id AS is_owner FROM site_members m JOIN sites s ON s.id = m.site_id
+		WHERE m.site_id = ? AND m.user_id = ?`, siteID, userID).Scan(&membership).Error
+	if err != nil {
+		return domain.Membership{}, fmt.Errorf("load membership of user %s on site %s: %w", userID, siteID, err)
+	}
+	if membership.Role == "" {
+		return domain.Membership{}, newNotFoundError("site", siteID)
+	}
+	return membership, nil
 }
 
 func (tx *SiteTransaction) hasMember(userID uuid.UUID) (bool, error) {
