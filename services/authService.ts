@@ -44,6 +44,12 @@ export function verifySignInCode(
   return requestSession(services, '/auth/verify', body);
 }
 
+/** Takes a sign-in code and keeps the password. The verified profile reaches the screens by sync. */
+export async function verifyEmail(account: Account, body: Schemas['EmailVerification']): Promise<void> {
+  await account.api.post('/profile/email-verification', body);
+  void runSyncNow(account);
+}
+
 export async function changePassword(account: Account, fields: PasswordForm): Promise<void> {
   const body: Schemas['PasswordChange'] = {
     current_password: fields.current_password || undefined,

@@ -12,7 +12,8 @@ export type SessionState =
   | { phase: 'failed'; error: unknown }
   /** `isExpired`: the server ended the session, not the user. */
   | { phase: 'signed_out'; isExpired: boolean }
-  | { phase: 'signed_in'; account: Account; isPasswordPromptOpen: boolean };
+  /** `isDeletionCancelled`: this sign-in cancelled a deletion request. It also ended the password, so the prompt is open. */
+  | { phase: 'signed_in'; account: Account; isPasswordPromptOpen: boolean; isDeletionCancelled: boolean };
 
 export const useSessionStore = create<SessionState>(() => ({ phase: 'restoring' }));
 
@@ -24,13 +25,16 @@ export function resetSession(): void {
   setSession({ phase: 'restoring' });
 }
 
-async function activateAccount(account: Account, isPasswordPromptOpen = false): Promise<void> {
+async function activateAccount(
+  account: Account,
+  { isPasswordPromptOpen = false, isDeletionCancelled = false } = {},
+): Promise<void> {
   await applyStoredLanguage(account);
   account.status.subscribe(({ endReason }, previous) => {
     if (endReason !== previous.endReason)
       setSession({ phase: 'signed_out', isExpired: endReason === 'expired' });
   });
-  setSession({ phase: 'signed_in', account, isPasswordPromptOpen });
+  setSession({ phase: 'signed_in', account, isPasswordPromptOpen, isDeletionCancelled });
   updateMailLanguage(account).catch(logError);
 }
 
@@ -51,10 +55,10 @@ export async function enterSession(
   session: Schemas['Session'],
   { isPasswordReset = false } = {},
 ): Promise<void> {
-  await activateAccount(
-    await startSession(services, session),
-    isPasswordReset || !session.profile.has_password,
-  );
+  await activateAccount(await startSession(services, session), {
+    isPasswordPromptOpen: isPasswordReset || !session.profile.has_password,
+    isDeletionCancelled: session.deletion_request_cancelled,
+  });
 }
 
 export function dismissPasswordPrompt(): void {

@@ -68,6 +68,8 @@ export type RootStackParamList = {
   JoinSite: { code?: string } | undefined;
   ProfileEditor: undefined;
   PasswordEditor: undefined;
+  /** `code` comes from a sign-in link and is verified at once. */
+  VerifyEmail: { code?: string } | undefined;
   TemplateSites: undefined;
   TemplateEditor: { siteId: string };
   StoredData: undefined;

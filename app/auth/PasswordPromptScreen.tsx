@@ -12,7 +12,7 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useProfile } from '@/hooks/useSnapshot';
 import { changePassword } from '@/services/authService';
 import { showToast } from '@/stores/feedbackStore';
-import { dismissPasswordPrompt } from '@/stores/sessionStore';
+import { dismissPasswordPrompt, useSessionStore } from '@/stores/sessionStore';
 
 const promptFormSchema = passwordFormSchema.pick({ new_password: true });
 
@@ -21,6 +21,9 @@ export function PasswordPromptScreen() {
   const { t } = useTranslation();
   const account = useAccount();
   const { has_password: hasPassword } = useProfile();
+  const isDeletionCancelled = useSessionStore(
+    (session) => session.phase === 'signed_in' && session.isDeletionCancelled,
+  );
   const form = useForm({ resolver: zodResolver(promptFormSchema), defaultValues: { new_password: '' } });
   const { submit, isSubmitting, formError } = useFormSubmit(form, async (fields) => {
     await changePassword(account, fields);
@@ -33,6 +36,16 @@ export function PasswordPromptScreen() {
       icon="lock-closed-outline"
       title={t('auth.password.title')}
       subtitle={t(hasPassword ? 'auth.password.resetSubtitle' : 'auth.password.missingSubtitle')}
+      notices={
+        isDeletionCancelled && (
+          <Notice
+            tone="yellow"
+            icon="arrow-undo-outline"
+            title={t('auth.deletionCancelled.title')}
+            message={t('auth.deletionCancelled.message')}
+          />
+        )
+      }
     >
       <NewPasswordField
         control={form.control}

@@ -113,3 +113,12 @@ test('replaces a forgotten password through a link opened while the app runs', a
     profile: { email },
   });
 });
+
+test('says that the first sign-in by code cancelled the deletion request', async () => {
+  const server = createTestServer();
+  await (await registerUser(server, 'foreman')).api.call('requestDeletion');
+
+  renderSignedOutApp(server, `standfest://sign-in?code=${await mailCode(server)}`);
+
+  expect(await screen.findByText('Deletion request cancelled')).toBeOnTheScreen();
+});

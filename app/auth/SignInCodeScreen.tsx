@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { codeFormSchema } from '@/domain/accountForms';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useLinkedCode } from '@/hooks/useLinkedCode';
 import { requestSignInCode, verifySignInCode } from '@/services/authService';
 import { getErrorCode } from '@/services/errorCode';
 import { showToast } from '@/stores/feedbackStore';
@@ -40,14 +40,10 @@ export function SignInCodeScreen({ navigation, route: { params } }: ScreenProps<
     showToast(t('auth.code.resent'));
   }
 
-  const submitLinkedCode = useEffectEvent((code: string) => {
+  useLinkedCode(params, (code) => {
     form.setValue('code', code);
     submit();
   });
-  // Each opened link gives new params, so the same link can be tried again after a network error.
-  useEffect(() => {
-    if (params.code) submitLinkedCode(params.code);
-  }, [params]);
 
   return (
     <AuthLayout

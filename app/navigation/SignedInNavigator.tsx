@@ -21,6 +21,7 @@ import { ProfileEditorScreen } from '@/app/settings/ProfileEditorScreen';
 import { StoredDataScreen } from '@/app/settings/StoredDataScreen';
 import { TemplateEditorScreen } from '@/app/settings/TemplateEditorScreen';
 import { TemplateSitesScreen } from '@/app/settings/TemplateSitesScreen';
+import { VerifyEmailScreen } from '@/app/settings/VerifyEmailScreen';
 import { ReportEventScreen } from '@/app/sites/ReportEventScreen';
 import { SiteDetailScreen } from '@/app/sites/SiteDetailScreen';
 import { SiteEditorScreen } from '@/app/sites/SiteEditorScreen';
@@ -28,6 +29,7 @@ import { OutboxScreen } from '@/app/sync/OutboxScreen';
 import { InviteMemberScreen } from '@/app/team/InviteMemberScreen';
 import { JoinSiteScreen } from '@/app/team/JoinSiteScreen';
 import { TeamScreen } from '@/app/team/TeamScreen';
+import { useSnapshot } from '@/hooks/useSnapshot';
 import { i18n } from '@/locales/i18n';
 import { showToast } from '@/stores/feedbackStore';
 
@@ -52,9 +54,16 @@ const openLink: LinkOpener = (navigation, link) => {
   return true;
 };
 
+const openLinkWhileUnverified: LinkOpener = (navigation, link) => {
+  if (link.kind !== 'sign_in') return openLink(navigation, link);
+  navigation.navigate('VerifyEmail', { code: link.code });
+  return true;
+};
+
 export function SignedInNavigator() {
+  const isEmailVerified = useSnapshot(({ profile }) => profile.email_verified);
   return (
-    <NavigationRoot openLink={openLink}>
+    <NavigationRoot openLink={isEmailVerified ? openLink : openLinkWhileUnverified}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Outbox" component={OutboxScreen} />
@@ -100,6 +109,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="StoredData" component={StoredDataScreen} />
         <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
         <Stack.Screen name="TemplateSites" component={TemplateSitesScreen} />
+        <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
       </Stack.Navigator>
       <InterruptedPickRestorer />
     </NavigationRoot>

@@ -10,6 +10,7 @@ import { NotificationSettings } from '@/components/settings/NotificationSettings
 import { OpenDeletionCard } from '@/components/settings/OpenDeletionCard';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutRow } from '@/components/settings/SignOutRow';
+import { UnverifiedEmailCard } from '@/components/settings/UnverifiedEmailCard';
 import { Deferred } from '@/components/ui/Deferred';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -22,12 +23,17 @@ import { useProfile } from '@/hooks/useSnapshot';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { has_password: hasPassword, deletion_request: deletionRequest } = useProfile();
+  const {
+    email_verified: isEmailVerified,
+    has_password: hasPassword,
+    deletion_request: deletionRequest,
+  } = useProfile();
 
   return (
     <Screen header={<TabHeader />}>
       <PageTitle title={t('common.tabs.settings')} />
       <ProfileCard onPress={() => navigation.navigate('ProfileEditor')} />
+      {!isEmailVerified && <UnverifiedEmailCard onCodeSent={() => navigation.navigate('VerifyEmail')} />}
       <NotificationSettings />
 
       <SectionHeader title={t('settings.sections.app')} />

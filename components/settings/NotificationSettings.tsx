@@ -80,7 +80,9 @@ export function NotificationSettings() {
         <SwitchRow
           icon="mail-outline"
           title={t('settings.mail.block')}
-          subtitle={t('settings.mail.blockDetail')}
+          subtitle={t(
+            profile.email_verified ? 'settings.mail.blockDetail' : 'settings.mail.unverifiedDetail',
+          )}
           value={profile.notify_block_mail}
           onChange={(isOn) => saveChanges({ notify_block_mail: isOn })}
         />

@@ -39,6 +39,8 @@ export const verifySchema: z.ZodType<Schemas['VerifyRequest']> = z.strictObject(
   profile: newProfile.optional(),
 });
 
+export const emailVerificationSchema: z.ZodType<Schemas['EmailVerification']> = z.strictObject({ code });
+
 export const profileEditSchema: z.ZodType<Schemas['ProfileEdit']> = newProfile
   .extend({
     notify_weekly: z.boolean(),

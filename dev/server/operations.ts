@@ -32,6 +32,7 @@ export const OPERATION_ROUTES: Record<OperationId, { method: string; path: strin
   getProfile: { method: 'get', path: '/profile' },
   editProfile: { method: 'patch', path: '/profile' },
   changePassword: { method: 'put', path: '/profile/password' },
+  verifyEmail: { method: 'post', path: '/profile/email-verification' },
   requestDeletion: { method: 'post', path: '/deletion-requests' },
   withdrawDeletion: { method: 'delete', path: '/deletion-requests' },
   createSite: { method: 'post', path: '/sites' },

@@ -167,3 +167,63 @@ test('a fresh code sign-in may replace the password without knowing it', async (
 
   expect((await api.send('login', { body: { email, password: 'a new password' } })).status).toBe(200);
 });
+
+test('the first code sign-in cancels the deletion request of an unverified account, and says so', async ({
+  api,
+  owner,
+  requestCode,
+}) => {
+  await owner.api.call('requestDeletion');
+
+  const session = await api.call('verifySignInCode', {
+    body: { code: await requestCode(owner.profile.email) },
+  });
+
+  expect(session.profile.deletion_request).toBeUndefined();
+  expect(session.deletion_request_cancelled).toBe(true);
+});
+
+test('a code sign-in keeps the deletion request of a verified account', async ({
+  api,
+  addMember,
+  requestCode,
+}) => {
+  const member = await addMember('foreman');
+  const request = await member.api.call('requestDeletion');
+
+  const session = await api.call('verifySignInCode', {
+    body: { code: await requestCode(member.profile.email) },
+  });
+
+  expect(session.profile.deletion_request).toEqual(request);
+  expect(session.deletion_request_cancelled).toBeUndefined();
+});
+
+test('verifying the address in a session changes nothing else', async ({ owner, requestCode }) => {
+  const deletion_request = await owner.api.call('requestDeletion');
+
+  await owner.api.call('verifyEmail', { body: { code: await requestCode(owner.profile.email) } });
+
+  expect(await owner.api.call('getProfile')).toEqual({
+    ...owner.profile,
+    deletion_request,
+    email_verified: true,
+  });
+});
+
+test('verifying the address consumes the code', async ({ api, owner, requestCode }) => {
+  const body = { code: await requestCode(owner.profile.email) };
+
+  await owner.api.call('verifyEmail', { body });
+
+  await expectRefusal(api.send('verifySignInCode', { body }), 422, 'invalid_code');
+});
+
+test("another address's code verifies nothing and stays usable", async ({ owner, register, requestCode }) => {
+  const other = await register();
+  const body = { code: await requestCode(other.profile.email) };
+
+  await expectRefusal(owner.api.send('verifyEmail', { body }), 422, 'invalid_code');
+
+  expect((await other.api.send('verifyEmail', { body })).status).toBe(204);
+});

@@ -57,3 +57,15 @@ test('accessibility: sign-in link for a new address', async ({ api, openPhone, t
   await expect(page.getByText(t('auth.password.title'))).toBeVisible();
   await captureScreen(page, 'auth-password');
 });
+
+test('accessibility: cancelled deletion request', async ({ api, openPhone, t }) => {
+  const { client, profile } = await api.createAccount();
+  await client.call('requestDeletion', {});
+  await client.call('requestSignInCode', { body: { email: profile.email } });
+  const initialUrl = `standfest://sign-in?code=${await api.readMailedCode(profile.email)}`;
+
+  const { page } = await openPhone({ settings: { initialUrl } });
+
+  await expect(page.getByText(t('auth.deletionCancelled.title'))).toBeVisible();
+  await captureScreen(page, 'auth-deletion-cancelled');
+});

@@ -38,6 +38,21 @@ test('accessibility: settings', async ({ api, openPhone, t }) => {
   await captureScreen(page, 'settings-sign-out-unsent');
 });
 
+test('accessibility: address verification', async ({ api, openPhone, t }) => {
+  const account = await api.createAccount();
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await pressButton(page, t('settings.verifyEmail.open'));
+  await expect(page.getByRole('textbox', { name: t('settings.verifyEmail.label') })).toBeVisible();
+  await captureScreen(page, 'settings-verify-email');
+
+  await phone.openLink(`standfest://sign-in?code=${await api.readMailedCode(account.profile.email)}`);
+
+  await expect(page.getByText(t('settings.mail.blockDetail'))).toBeVisible();
+  await captureScreen(page, 'settings-verified');
+});
+
 test('accessibility: data deletion', async ({ api, openPhone, t }) => {
   const { page } = await openPhone({ account: await api.createAccount() });
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();

@@ -40,6 +40,11 @@ export const auth: typeof english = {
     message:
       'Ihre Sitzung ist beendet. Nicht gesendete Einträge warten auf diesem Telefon, bis sich dasselbe Konto anmeldet.',
   },
+  deletionCancelled: {
+    title: 'Löschantrag aufgehoben',
+    message:
+      'Er wurde gestellt, bevor Ihre Adresse bestätigt war, und stammt vielleicht nicht von Ihnen. Sollen Ihre Daten gelöscht werden, beantragen Sie es in den Einstellungen erneut.',
+  },
   pendingLink: {
     invitation:
       'Um der Baustelle beizutreten, melden Sie sich mit der eingeladenen Adresse an oder erstellen Sie damit ein Konto.',

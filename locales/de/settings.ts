@@ -23,6 +23,17 @@ export const settings: typeof english = {
     title: 'E-Mail',
     block: 'Bei einer Sperrung',
     blockDetail: 'Durch andere auf Ihren Baustellen',
+    unverifiedDetail: 'Erst wenn Ihre Adresse bestätigt ist',
+  },
+  verifyEmail: {
+    warningTitle: 'Sie erhalten keine E-Mail bei Sperrungen',
+    warningText:
+      'Bestätigen Sie {{email}}, damit Sie erfahren, wenn jemand ein Gerüst sperrt. Ihr Passwort bleibt.',
+    open: 'Adresse bestätigen',
+    title: 'Adresse bestätigen',
+    label: 'Code aus der E-Mail',
+    submit: 'Bestätigen',
+    done: 'Adresse bestätigt',
   },
   location: {
     title: 'Standort erlauben',
@@ -145,6 +156,8 @@ export const settings: typeof english = {
     open: {
       title: 'Ihre Daten werden am {{date}} gelöscht',
       text: 'Sie haben das am {{date}} beantragt. Bis zur Löschung können Sie den Antrag zurückziehen.',
+      unverified:
+        'Solange Sie Ihre Adresse oben nicht bestätigt haben, hebt eine Anmeldung per Link diesen Antrag auf.',
     },
     withdraw: 'Antrag zurückziehen',
     withdrawn: 'Antrag zurückgezogen. Ihre Daten bleiben erhalten.',

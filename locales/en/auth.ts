@@ -37,6 +37,11 @@ export const auth = {
     title: 'Please sign in again',
     message: 'Your session has ended. Unsent records wait on this phone until the same account signs in.',
   },
+  deletionCancelled: {
+    title: 'Deletion request cancelled',
+    message:
+      'It was made before your address was confirmed, so it may not have been yours. To have your data deleted, request it again in Settings.',
+  },
   pendingLink: {
     invitation: 'To join the site, sign in or create an account with the address that was invited.',
     scaffold: 'Sign in to see this scaffold. Until you can see its status, do not use it.',

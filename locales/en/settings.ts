@@ -21,6 +21,16 @@ export const settings = {
     title: 'E-mail',
     block: 'When a scaffold is blocked',
     blockDetail: 'By someone else on your sites',
+    unverifiedDetail: 'Only once your address is confirmed',
+  },
+  verifyEmail: {
+    warningTitle: 'You get no e-mail about blocks',
+    warningText: 'Confirm {{email}} to be told when someone blocks a scaffold. Your password stays.',
+    open: 'Confirm address',
+    title: 'Confirm your address',
+    label: 'Code from the mail',
+    submit: 'Confirm',
+    done: 'Address confirmed',
   },
   location: {
     title: 'Allow location',
@@ -140,6 +150,7 @@ export const settings = {
     open: {
       title: 'Your data will be deleted on {{date}}',
       text: 'You asked for this on {{date}}. Until the deletion, you can withdraw the request.',
+      unverified: 'Until you confirm your address above, a sign-in by link cancels this request.',
     },
     withdraw: 'Withdraw request',
     withdrawn: 'Request withdrawn. Your data stays.',

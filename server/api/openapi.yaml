@@ -105,6 +105,8 @@ paths:
       description: |
         422 `invalid_code` for an unknown, used or expired code. For an address without an account and a request
         without `profile`, 422 `profile_required`, which does not consume the code.
+
+        The first sign-in by code to an unverified account ends its password, its sessions and its deletion request.
       security: []
       requestBody:
         required: true
@@ -194,6 +196,22 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/PasswordChange' }
+      responses:
+        '204':
+          description: Done.
+        default: { $ref: '#/components/responses/Error' }
+  /profile/email-verification:
+    post:
+      operationId: verifyEmail
+      summary: Verify the caller's address with a code from `POST /auth/magic`
+      description: |
+        Consumes the code, and keeps the password, the sessions and a deletion request. 422 `invalid_code` for an
+        unknown, used or expired code, and for another address's code, which stays usable.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailVerification' }
       responses:
         '204':
           description: Done.
@@ -761,10 +779,13 @@ components:
       properties:
         token: { type: string }
         profile: { $ref: '#/components/schemas/Profile' }
+        deletion_request_cancelled:
+          type: boolean
+          description: Present, and true, when this sign-in cancelled the deletion request of an unverified account.
     Profile:
       type: object
       description: |
-        `deletion_request` is present while one is open.
+        `deletion_request` is present while one is open. Block mails and deletion warnings need `email_verified`.
       required:
         [id, email, email_verified, has_password, name, company, role, language, notify_weekly, notify_before_expiry,
          notify_lead_days, notify_due, notify_overdue, notify_block_mail, created_at]
@@ -805,6 +826,12 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Profile' }
         - { $ref: '#/components/schemas/PushReceipt' }
+    EmailVerification:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: { $ref: '#/components/schemas/Code' }
     PasswordChange:
       type: object
       additionalProperties: false

@@ -6,6 +6,7 @@ import { createRandomCode, createRandomUuid } from '../randomValues';
 import { parseBody, type Handlers, type RequestContext } from '../requestContext';
 import type { Account } from '../serverState';
 import { createSession, revokeSessions } from '../sessions';
+import { requireCodeRecipient } from '../signInCodes';
 
 const SIGN_IN_CODE_LIFETIME_MS = 15 * 60 * 1000;
 
@@ -69,21 +70,24 @@ export const authHandlers: Handlers<'register' | 'login' | 'requestSignInCode' |
   verifySignInCode(request) {
     const { state, now } = request;
     const { code, profile } = parseBody(request, verifySchema);
-    const signInCode = state.signInCodes.get(code);
-    if (!signInCode || signInCode.expiresAtMs <= now.getTime()) {
-      throw new HttpError(422, 'invalid_code', 'code is unknown, used or expired');
-    }
+    const email = requireCodeRecipient(request, code);
     const account =
-      state.accountsByEmail.get(signInCode.email) ??
-      (profile && createAccount(request, signInCode.email, null, profile));
+      state.accountsByEmail.get(email) ?? (profile && createAccount(request, email, null, profile));
     if (!account) throw new HttpError(422, 'profile_required', 'a new account needs a profile');
     state.signInCodes.delete(code);
+    const isDeletionCancelled =
+      !account.profile.email_verified && account.profile.deletion_request !== undefined;
     if (!account.profile.email_verified) {
-      // Whoever registered the address never proved it, so their password and sessions end.
+      // Whoever registered the address never proved it, so their password, sessions and deletion request end.
       revokeSessions(state, account);
       account.password = null;
+      delete account.profile.deletion_request;
       Object.assign(account.profile, { email_verified: true, has_password: false });
     }
-    return { status: 200, body: createSession(state, account, now, true) };
+    const session = createSession(state, account, now, true);
+    return {
+      status: 200,
+      body: isDeletionCancelled ? { ...session, deletion_request_cancelled: true } : session,
+    };
   },
 };

@@ -1,16 +1,23 @@
-import { passwordChangeSchema, profileEditSchema } from '../accountSchemas';
+import { emailVerificationSchema, passwordChangeSchema, profileEditSchema } from '../accountSchemas';
 import { requireValid } from '../httpError';
 import { createRandomUuid } from '../randomValues';
 import { applyOnce, parseBody, requireSession, type Handlers } from '../requestContext';
 import { DAY_MS } from '../serverState';
 import { revokeSessions } from '../sessions';
+import { createInvalidCodeError, requireCodeRecipient } from '../signInCodes';
 import { listMemberSites, updateMember } from '../siteStore';
 
 const DELETION_DELAY_MS = 14 * DAY_MS;
 const PASSWORD_RESET_WINDOW_MS = 60 * 60 * 1000;
 
 export const profileHandlers: Handlers<
-  'logout' | 'getProfile' | 'editProfile' | 'changePassword' | 'requestDeletion' | 'withdrawDeletion'
+  | 'logout'
+  | 'getProfile'
+  | 'editProfile'
+  | 'changePassword'
+  | 'verifyEmail'
+  | 'requestDeletion'
+  | 'withdrawDeletion'
 > = {
   logout(request) {
     request.state.sessionsByToken.delete(requireSession(request).token);
@@ -47,6 +54,16 @@ export const profileHandlers: Handlers<
     account.profile.has_password = true;
     revokeSessions(request.state, account, token);
     request.state.changedUserIds.add(account.profile.id);
+    return { status: 204 };
+  },
+
+  verifyEmail(request) {
+    const { profile } = requireSession(request).account;
+    const { code } = parseBody(request, emailVerificationSchema);
+    if (requireCodeRecipient(request, code) !== profile.email) throw createInvalidCodeError();
+    request.state.signInCodes.delete(code);
+    profile.email_verified = true;
+    request.state.changedUserIds.add(profile.id);
     return { status: 204 };
   },
 

@@ -39,10 +39,17 @@ func (c *Client) PullScaffold(scaffoldID string) api.Scaffold {
 	return api.Scaffold{}
 }
 
-// AddMember registers an account and makes it a member of the client's site, without the invitation mail.
+// MarkEmailVerified verifies the client's address without a mailed code.
+func (c *Client) MarkEmailVerified() {
+	c.T.Helper()
+	c.Server.ExecuteSQL(c.T, "UPDATE users SET email_verified = true WHERE id = $1", c.UserID)
+}
+
+// AddMember registers an account and makes it a verified member of the client's site, as an accepted invitation does.
 func (c *Client) AddMember(siteID string, role api.Role) *Client {
 	c.T.Helper()
 	member := c.Server.Register(c.T, role)
+	member.MarkEmailVerified()
 	c.Server.ExecuteSQL(c.T, `WITH site AS (UPDATE sites SET sync_version = sync_version + 1, version = sync_version + 1 WHERE id = $1)
 		INSERT INTO site_members (site_id, user_id, role, joined_at) VALUES ($1, $2, $3, now())`, siteID, member.UserID, string(role))
 	return member

@@ -49,6 +49,9 @@ var accessCases = map[string]struct {
 	"changePassword": {allowAccounts(204), func(f accessFixture) int {
 		return changePassword(f.caller, object{"current_password": apitest.Password, "new_password": newPassword}).Status
 	}},
+	"verifyEmail": {allowAccounts(422), func(f accessFixture) int {
+		return f.caller.Post("/profile/email-verification", object{"code": "7K2M9QX4T01Z"}).Status
+	}},
 	"requestDeletion": {allowAccounts(201), func(f accessFixture) int {
 		return f.caller.Post("/deletion-requests", nil).Status
 	}},

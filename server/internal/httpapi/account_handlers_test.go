@@ -62,8 +62,32 @@ func TestSecondDeletionRequestReturnsTheOpenOne(t *testing.T) {
 
 func TestDeletionRequestWarnsTheOwnerOfAnAffectedSite(t *testing.T) {
 	owner, siteID, _ := startSite(t)
+	owner.MarkEmailVerified()
 
 	owner.AddMember(siteID, api.RoleForeman).Post("/deletion-requests", nil)
 
 	require.Contains(t, owner.Server.TakeMails(t, owner.Email)[0].Subject, "Prüfprotokoll von Schulstraße Neubau vor dem")
+}
+
+func TestDeletionRequestMailsNoUnverifiedOwner(t *testing.T) {
+	owner, siteID, _ := startSite(t)
+
+	owner.AddMember(siteID, api.RoleForeman).Post("/deletion-requests", nil).RequireStatus(http.StatusCreated)
+
+	require.Empty(t, owner.Server.TakeMails(t, owner.Email))
+}
+
+func TestRepeatedDeletionRequestsSendFiveWarningsAndOneSummary(t *testing.T) {
+	owner, siteID, _ := startSite(t)
+	owner.MarkEmailVerified()
+	member := owner.AddMember(siteID, api.RoleForeman)
+
+	for range 8 {
+		member.Post("/deletion-requests", nil).RequireStatus(http.StatusCreated)
+		member.Send(http.MethodDelete, "/deletion-requests", nil)
+	}
+
+	mails := takeMailsWithSummary(owner)
+	require.Len(t, mails, 6)
+	require.Contains(t, mails[5].Body, "- Schulstraße Neubau: Jörg Weiß, ")
 }

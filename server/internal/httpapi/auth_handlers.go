@@ -68,5 +68,9 @@ func (s *Server) sendSession(c fiber.Ctx, status int, session store.Session) err
 	if err != nil {
 		return err
 	}
-	return c.Status(status).JSON(api.Session{Token: token, Profile: profile})
+	reply := api.Session{Token: token, Profile: profile}
+	if session.HasCancelledDeletion {
+		reply.DeletionRequestCancelled = new(true)
+	}
+	return c.Status(status).JSON(reply)
 }

@@ -15,11 +15,15 @@ import (
 
 // startPush sends a push in the background. The returned function waits for its response.
 func startPush(client *apitest.Client, path string, body object) (waitForResponse func() apitest.Response) {
+	return startRequest(client, http.MethodPost, path, body)
+}
+
+func startRequest(client *apitest.Client, method, path string, body object) (waitForResponse func() apitest.Response) {
 	content := encodeJSON(client.T, body)
 	var response apitest.Response
 	var group errgroup.Group
 	group.Go(func() (err error) {
-		response, err = client.TrySendBytes(http.MethodPost, path, "application/json", content)
+		response, err = client.TrySendBytes(method, path, "application/json", content)
 		return err
 	})
 	return func() apitest.Response {
@@ -115,4 +119,36 @@ func TestShutdownFinishesARunningPush(t *testing.T) {
 	require.NoError(t, stall.Rollback(t.Context()))
 
 	waitForCheck().RequireStatus(http.StatusCreated)
+}
+
+func TestDeletionRequestThatWaitedForItsSessionsRevocationIsRefused(t *testing.T) {
+	user := apitest.StartServer(t).Register(t, api.RoleForeman)
+	revocation := beginTransaction(t, user.Server, "DELETE FROM sessions WHERE user_id = $1", user.UserID)
+	waitForRequest := startPush(user, "/deletion-requests", object{})
+	waitForBlockedTransactions(t, user.Server, 1)
+
+	require.NoError(t, revocation.Commit(t.Context()))
+
+	waitForRequest().RequireError(http.StatusUnauthorized, domain.CodeUnauthorized)
+}
+
+func TestListingInvitationsDoesNotWaitForTheSiteLock(t *testing.T) {
+	owner, siteID, _ := startSite(t)
+	beginTransaction(t, owner.Server, "UPDATE sites SET sync_version = sync_version + 1 WHERE id = $1", siteID)
+
+	owner.Get("/sites/" + siteID + "/invitations").RequireStatus(http.StatusOK)
+}
+
+// The deletion job locks the user's sites and then the user, so the opposite order would deadlock with it.
+func TestRenameDoesNotLockTheUserWhileItWaitsForASite(t *testing.T) {
+	owner, siteID, _ := startSite(t)
+	deletion := beginTransaction(t, owner.Server, "UPDATE sites SET sync_version = sync_version + 1 WHERE id = $1", siteID)
+	waitForRename := startRequest(owner, http.MethodPatch, "/profile", apitest.NewPush(object{"name": "Jana Krüger"}))
+	waitForBlockedTransactions(t, owner.Server, 1)
+
+	_, err := deletion.Exec(t.Context(), "SELECT FROM users WHERE id = $1 FOR UPDATE NOWAIT", owner.UserID)
+
+	require.NoError(t, deletion.Rollback(t.Context()))
+	require.NoError(t, err)
+	waitForRename().RequireStatus(http.StatusOK)
 }

@@ -28,7 +28,7 @@ func NewRateLimits(perIP int) RateLimits {
 
 // rateLimitedRoutes are the POST routes that check a secret or send mail to any address.
 var rateLimitedRoutes = []string{
-	"/auth/register", "/auth/login", "/auth/magic", "/auth/verify", "/invitations/accept",
+	"/auth/register", "/auth/login", "/auth/magic", "/auth/verify", "/profile/email-verification", "/invitations/accept",
 	"/sites/:site_id/members", "/sites/:site_id/invitations/:invitation_id/resend",
 }
 

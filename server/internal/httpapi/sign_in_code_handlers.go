@@ -39,3 +39,16 @@ func (s *Server) VerifySignInCode(c fiber.Ctx) error {
 	}
 	return s.sendSession(c, fiber.StatusOK, session)
 }
+
+// VerifyEmail serves POST /profile/email-verification.
+func (s *Server) VerifyEmail(c fiber.Ctx) error {
+	request, err := bindBody[api.EmailVerification](c)
+	if err != nil {
+		return err
+	}
+	code, err := domain.ParseCode(request.Code)
+	if err != nil {
+		return err
+	}
+	return sendNoContent(c, s.Store.VerifyEmail(c.Context(), getCaller(c).UserID, code))
+}

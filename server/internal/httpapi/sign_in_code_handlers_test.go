@@ -132,3 +132,23 @@ func TestLinkPageDoesNotRepeatOtherText(t *testing.T) {
 	require.Contains(t, string(page.Content), "This link is incomplete")
 	require.NotContains(t, string(page.Content), "script")
 }
+
+func TestFirstCodeSignInCancelsTheDeletionRequest(t *testing.T) {
+	registrant := apitest.StartServer(t).Register(t, api.RoleForeman)
+	registrant.Post("/deletion-requests", nil).RequireStatus(http.StatusCreated)
+
+	owner := signInByCode(registrant, registrant.Email)
+
+	require.Nil(t, owner.Pull("").Profile.DeletionRequest)
+}
+
+func TestCancelledDeletionRequestIsMailedToTheAddress(t *testing.T) {
+	registrant := apitest.StartServer(t).Register(t, api.RoleForeman)
+	registrant.Post("/deletion-requests", nil).RequireStatus(http.StatusCreated)
+
+	signInByCode(registrant, registrant.Email)
+
+	mails := registrant.Server.TakeMails(t, registrant.Email)
+	require.Len(t, mails, 1)
+	require.Equal(t, "Ihr Standfest-Konto wird nicht gelöscht", mails[0].Subject)
+}

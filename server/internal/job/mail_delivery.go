@@ -46,6 +46,9 @@ func (d MailDelivery) deliverDueMails(ctx context.Context) error {
 }
 
 func (d MailDelivery) deliverMail(ctx context.Context, queued *store.QueuedMail) error {
+	if isSummarized, err := d.Store.ApplyMailLimit(ctx, queued); err != nil || isSummarized {
+		return err
+	}
 	message, err := queued.Content.Compose(queued.Recipient, queued.Language, d.PublicURL)
 	if err != nil {
 		return err

@@ -18,11 +18,14 @@ type Kind string
 
 // The kinds of mail.
 const (
-	KindSignIn          Kind = "sign_in"
-	KindInvitation      Kind = "invitation"
-	KindAddedToSite     Kind = "added_to_site"
-	KindBlock           Kind = "block"
-	KindDeletionWarning Kind = "deletion_warning"
+	KindSignIn                 Kind = "sign_in"
+	KindInvitation             Kind = "invitation"
+	KindAddedToSite            Kind = "added_to_site"
+	KindBlock                  Kind = "block"
+	KindDeletionWarning        Kind = "deletion_warning"
+	KindDeletionCancelled      Kind = "deletion_cancelled"
+	KindBlockSummary           Kind = "block_summary"
+	KindDeletionWarningSummary Kind = "deletion_warning_summary"
 )
 
 // Content is a mail before it is worded. Each kind uses some of the fields.
@@ -37,6 +40,9 @@ type Content struct {
 	Note           string    `json:"note,omitempty"`
 	ScaffoldLabels []string  `json:"scaffold_labels,omitempty"`
 	Deadline       time.Time `json:"deadline,omitzero"`
+	// Items and OmittedItemCount belong to a summary.
+	Items            []SummaryItem `json:"items,omitempty"`
+	OmittedItemCount int           `json:"omitted_item_count,omitempty"`
 }
 
 // Message is a mail in plain text.

@@ -10,9 +10,10 @@ import (
 )
 
 // announceBlock mails the site's other members, once each for all of scaffoldIDs that still stand.
+// It skips an unverified address, which may be a stranger's.
 func (tx *SiteTransaction) announceBlock(author Caller, cause, note string, scaffoldIDs ...uuid.UUID) error {
 	var recipients []User
-	err := tx.db.Where("notify_block_mail AND id <> ? AND id IN (SELECT user_id FROM site_members WHERE site_id = ?)",
+	err := tx.db.Where("notify_block_mail AND email_verified AND id <> ? AND id IN (SELECT user_id FROM site_members WHERE site_id = ?)",
 		author.UserID, tx.SiteID).Find(&recipients).Error
 	if err != nil {
 		return fmt.Errorf("list mail recipients of site %s: %w", tx.SiteID, err)

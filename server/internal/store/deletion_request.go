@@ -27,6 +27,9 @@ type DeletionRequest struct {
 // RequestDeletion returns the caller's open request, and files it first when isNew.
 func (s *Store) RequestDeletion(ctx context.Context, caller Caller) (request *api.DeletionRequest, isNew bool, err error) {
 	err = s.runTransaction(ctx, func(tx *Transaction) error {
+		if err := tx.lockSession(caller); err != nil {
+			return err
+		}
 		filed := DeletionRequest{
 			ID: uuid.New(), UserID: &caller.UserID, Status: api.DeletionRequestStatusOpen,
 			RequestedAt: tx.now, ScheduledFor: tx.now.Add(deletionDelay),
@@ -47,10 +50,11 @@ func (s *Store) RequestDeletion(ctx context.Context, caller Caller) (request *ap
 }
 
 // warnSiteOwners mails the present or future owner of each affected site, who can still export the photos.
+// It skips an unverified address, which may be a stranger's.
 func (tx *Transaction) warnSiteOwners(caller Caller, scheduledFor time.Time) error {
 	return tx.visitAffectedSites(caller.UserID, func(site *SiteTransaction) error {
 		successor, err := site.findSuccessor(caller.UserID)
-		if err != nil || successor.ID == uuid.Nil {
+		if err != nil || !successor.EmailVerified {
 			return err
 		}
 		return site.mailAboutSite(mail.Content{Kind: mail.KindDeletionWarning, ActorName: caller.Name, Deadline: scheduledFor}, successor)
@@ -59,10 +63,16 @@ func (tx *Transaction) warnSiteOwners(caller Caller, scheduledFor time.Time) err
 
 // WithdrawDeletion does nothing without an open request.
 func (s *Store) WithdrawDeletion(ctx context.Context, userID uuid.UUID) error {
-	if err := s.db.WithContext(ctx).Delete(&DeletionRequest{}, "user_id = ?", userID).Error; err != nil {
-		return fmt.Errorf("delete deletion request of user %s: %w", userID, err)
+	_, err := deleteDeletionRequest(s.db.WithContext(ctx), userID)
+	return err
+}
+
+func deleteDeletionRequest(db *gorm.DB, userID uuid.UUID) (wasOpen bool, err error) {
+	deletion := db.Delete(&DeletionRequest{}, "user_id = ?", userID)
+	if deletion.Error != nil {
+		return false, fmt.Errorf("delete deletion request of user %s: %w", userID, deletion.Error)
 	}
-	return nil
+	return deletion.RowsAffected > 0, nil
 }
 
 // findDeletionRequest returns nil without an open request.

@@ -31,11 +31,11 @@ func (s *Store) AcceptInvitation(ctx context.Context, caller Caller, code domain
 		if deletion.RowsAffected == 0 {
 			return domain.NewInvalidCodeError()
 		}
-		verification := tx.db.Model(&User{}).Where("id = ? AND email = ?", caller.UserID, invitation.Email).Update("email_verified", true)
-		if verification.Error != nil {
-			return fmt.Errorf("verify address of user %s: %w", caller.UserID, verification.Error)
+		isOwnAddress, err := tx.markEmailVerified(caller.UserID, invitation.Email)
+		if err != nil {
+			return err
 		}
-		if verification.RowsAffected == 0 {
+		if !isOwnAddress {
 			return domain.Errorf(domain.CodeInvitationEmailMismatch, "code was mailed to another address")
 		}
 		return site.insertMember(caller.UserID, invitation.Role)

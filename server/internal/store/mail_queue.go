@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"time"
 
+	"gorm.io/gorm"
+
 	"standfest/server/api"
 	"standfest/server/internal/mail"
 )
@@ -20,7 +22,7 @@ UPDATE queued_mails
 SET attempt_count = attempt_count + 1, next_attempt_at = now() + interval '1 minute' * power(2, least(attempt_count, 5))
 WHERE id = (SELECT id FROM queued_mails WHERE next_attempt_at <= now() AND expires_at > now()
   ORDER BY next_attempt_at, id LIMIT 1 FOR UPDATE SKIP LOCKED)
-RETURNING id, recipient, language, content`
+RETURNING id, recipient, language, content, attempt_count`
 
 // QueuedMail is a mail that awaits delivery.
 type QueuedMail struct {
@@ -28,16 +30,23 @@ type QueuedMail struct {
 	Recipient string
 	Language  api.Language
 	Content   mail.Content `gorm:"serializer:json"`
+	// AttemptCount includes the attempt that claimed the mail.
+	AttemptCount int
 }
 
 // enqueueMail commits the mail together with the change that it reports.
 func (tx *Transaction) enqueueMail(recipient string, language api.Language, content mail.Content, lifetime time.Duration) error {
+	return tx.enqueueDelayedMail(recipient, language, content, 0, lifetime)
+}
+
+func (tx *Transaction) enqueueDelayedMail(recipient string, language api.Language, content mail.Content, delay, lifetime time.Duration) error {
 	encodedContent, err := json.Marshal(content)
 	if err != nil {
 		return fmt.Errorf("encode %s mail: %w", content.Kind, err)
 	}
-	err = tx.db.Exec("INSERT INTO queued_mails (recipient, language, content, expires_at) VALUES (?, ?, ?, now() + make_interval(secs => ?))",
-		recipient, language, string(encodedContent), lifetime.Seconds()).Error
+	err = tx.db.Exec(`INSERT INTO queued_mails (recipient, language, content, next_attempt_at, expires_at)
+		VALUES (?, ?, ?, now() + make_interval(secs => ?), now() + make_interval(secs => ?))`,
+		recipient, language, string(encodedContent), delay.Seconds(), lifetime.Seconds()).Error
 	if err != nil {
 		return fmt.Errorf("enqueue %s mail: %w", content.Kind, err)
 	}
@@ -58,7 +67,11 @@ func (s *Store) ClaimMail(ctx context.Context) (*QueuedMail, error) {
 
 // DeleteMail removes a mail from the queue.
 func (s *Store) DeleteMail(ctx context.Context, mailID int64) error {
-	if err := s.db.WithContext(ctx).Delete(&QueuedMail{}, mailID).Error; err != nil {
+	return deleteMail(s.db.WithContext(ctx), mailID)
+}
+
+func deleteMail(db *gorm.DB, mailID int64) error {
+	if err := db.Delete(&QueuedMail{}, mailID).Error; err != nil {
 		return fmt.Errorf("delete mail %d: %w", mailID, err)
 	}
 	return nil

@@ -6,9 +6,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
-
-	"standfest/server/internal/domain"
 )
 
 // passwordResetWindow is how long after a sign-in by code the password can be set without the current one.
@@ -31,14 +28,7 @@ func (s *Store) SetPassword(ctx context.Context, caller Caller, passwordHash str
 		if err := tx.replaceCredentials(caller.UserID, caller.SessionID, columnChanges{"password_hash": passwordHash}); err != nil {
 			return err
 		}
-		lookup := tx.db.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).Find(&Session{}, "id = ?", caller.SessionID)
-		if lookup.Error != nil {
-			return fmt.Errorf("lock session of user %s: %w", caller.UserID, lookup.Error)
-		}
-		if lookup.RowsAffected == 0 {
-			return domain.Errorf(domain.CodeUnauthorized, "session was revoked during the password change")
-		}
-		return nil
+		return tx.lockSession(caller)
 	})
 }
 

@@ -6,6 +6,8 @@ import (
 	"encoding/hex"
 	"fmt"
 	"time"
+
+	"gorm.io/gorm"
 )
 
 const countRequestQuery = `
@@ -18,10 +20,14 @@ RETURNING request_count`
 // CountRequest returns the number of requests with key in the current window, this one included, on all instances.
 // The key is stored hashed, since it may hold an address.
 func (s *Store) CountRequest(ctx context.Context, key string, window time.Duration) (int, error) {
-	keyHash, now := sha256.Sum256([]byte(key)), s.clock.Now(ctx)
+	return incrementCounter(s.db.WithContext(ctx), key, s.clock.Now(ctx), window)
+}
+
+func incrementCounter(db *gorm.DB, key string, now time.Time, window time.Duration) (int, error) {
+	keyHash := sha256.Sum256([]byte(key))
 	var requestCount int
 	arguments := map[string]any{"key_hash": hex.EncodeToString(keyHash[:]), "now": now, "expires_at": now.Add(window)}
-	if err := s.db.WithContext(ctx).Raw(countRequestQuery, arguments).Row().Scan(&requestCount); err != nil {
+	if err := db.Raw(countRequestQuery, arguments).Row().Scan(&requestCount); err != nil {
 		return 0, fmt.Errorf("count request: %w", err)
 	}
 	return requestCount, nil

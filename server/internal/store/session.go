@@ -23,6 +23,8 @@ type Session struct {
 	FromSignInCode bool
 	CreatedAt      time.Time
 	ExpiresAt      time.Time
+	// HasCancelledDeletion tells the reply what the sign-in did. It is not stored.
+	HasCancelledDeletion bool `gorm:"-"`
 }
 
 // Caller is the authenticated user of a request.
@@ -79,6 +81,18 @@ func (s *Store) AuthenticateSession(ctx context.Context, sessionID uuid.UUID) (C
 		}
 	}
 	return caller, nil
+}
+
+// lockSession delays the revocation of the caller's session until the commit. It refuses when the session is revoked.
+func (tx *Transaction) lockSession(caller Caller) error {
+	lookup := tx.db.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).Find(&Session{}, "id = ?", caller.SessionID)
+	if lookup.Error != nil {
+		return fmt.Errorf("lock session of user %s: %w", caller.UserID, lookup.Error)
+	}
+	if lookup.RowsAffected == 0 {
+		return domain.Errorf(domain.CodeUnauthorized, "session was revoked during the request")
+	}
+	return nil
 }
 
 // RevokeSession ends one session.

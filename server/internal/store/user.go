@@ -69,6 +69,15 @@ func (tx *Transaction) insertUser(user User) error {
 	return nil
 }
 
+// markEmailVerified changes nothing when email is not the address of userID.
+func (tx *Transaction) markEmailVerified(userID uuid.UUID, email string) (isOwnAddress bool, err error) {
+	update := tx.db.Model(&User{}).Where("id = ? AND email = ?", userID, email).Update("email_verified", true)
+	if update.Error != nil {
+		return false, fmt.Errorf("verify address of user %s: %w", userID, update.Error)
+	}
+	return update.RowsAffected > 0, nil
+}
+
 // FindUserByEmail returns the zero User, which has no password, for an unknown address. email must be normalized.
 func (s *Store) FindUserByEmail(ctx context.Context, email string) (User, error) {
 	return findUserByEmail(s.db.WithContext(ctx), email)
@@ -119,15 +128,21 @@ func (s *Store) EditProfile(ctx context.Context, push Push, edit api.ProfileEdit
 	setOptional(changes, "notify_overdue", edit.NotifyOverdue)
 	setOptional(changes, "notify_block_mail", edit.NotifyBlockMail)
 
-	userID := push.Author.UserID
+	userID, isRename := push.Author.UserID, edit.Name != nil || edit.Company != nil
 	err := s.runTransaction(ctx, func(tx *Transaction) error {
+		// Sites are locked before the user, as in DeleteAccount. The push receipt's foreign key locks the user.
+		if isRename {
+			if err := tx.lockSitesOfMember(userID); err != nil {
+				return err
+			}
+		}
 		if err := tx.claimPush(push); err != nil {
 			return err
 		}
 		if err := tx.db.Model(&User{}).Where("id = ?", userID).UpdateColumns(changes).Error; err != nil {
 			return fmt.Errorf("update user %s: %w", userID, err)
 		}
-		if edit.Name == nil && edit.Company == nil {
+		if !isRename {
 			return nil
 		}
 		return tx.updateSitesOfMember(userID)
@@ -138,7 +153,17 @@ func (s *Store) EditProfile(ctx context.Context, push Push, edit api.ProfileEdit
 	return err
 }
 
-// updateSitesOfMember re-versions the sites whose documents show the user's name and company.
+// lockSitesOfMember takes the row locks of lockSite, and no version.
+func (tx *Transaction) lockSitesOfMember(userID uuid.UUID) error {
+	err := tx.db.Exec("SELECT FROM sites WHERE id IN (SELECT site_id FROM site_members WHERE user_id = ?) ORDER BY id FOR NO KEY UPDATE", userID).Error
+	if err != nil {
+		return fmt.Errorf("lock sites of user %s: %w", userID, err)
+	}
+	return nil
+}
+
+// updateSitesOfMember re-versions the sites whose documents show the user's name and company. Call it with the user
+// locked, so that it includes a site that they have just joined.
 func (tx *Transaction) updateSitesOfMember(userID uuid.UUID) error {
 	var siteIDs []uuid.UUID
 	if err := tx.db.Model(&SiteMember{}).Where("user_id = ?", userID).Order("site_id").Pluck("site_id", &siteIDs).Error; err != nil {
