@@ -59,6 +59,9 @@ test('site event: after sync a second member sees five red scaffolds and has one
   openPhone,
 }) => {
   const { inspector, foreman } = await createReleasedSite(api);
+  const { email } = inspector.profile;
+  await inspector.client.call('requestSignInCode', { body: { email } });
+  await inspector.client.call('verifyEmail', { body: { code: await api.readMailedCode(email) } });
   const { page: inspectorPage } = await openPhone({ account: inspector });
   await openCards(inspectorPage, SITE_NAME);
   const phone = await openPhone({ account: foreman });
