@@ -5,7 +5,7 @@ import { createCoreStandIns, type CoreStandIns } from '@/dev/standIns/coreServic
 import type { Account } from '@/services/account';
 import { closeSession, restoreSession, startSession } from '@/services/sessionService';
 import { runSyncNow } from '@/services/sync/syncLoop';
-import type { Role } from '@/types/records';
+import type { Role, SyncPage } from '@/types/records';
 
 import { addScaffold, releaseScaffold } from './accountActions';
 import { addMember, createTestServer, registerUser, type TestServer, type TestUser } from './testServer';
@@ -41,6 +41,14 @@ export function replyWith(status: number, data: unknown): Interceptor {
     if (status >= 400)
       throw new AxiosError(`status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     return response;
+  };
+}
+
+/** Overwrites fields of a pulled page. */
+export function changePage(changes: Partial<SyncPage>): Interceptor {
+  return async (_request, forward) => {
+    const response = await forward();
+    return { ...response, data: { ...(JSON.parse(response.data as string) as SyncPage), ...changes } };
   };
 }
 

@@ -1,5 +1,5 @@
-import { getScaffoldStatus, reportDefect } from '@/dev/testing/accountActions';
-import { createSharedSite, dropRequest, type TestPhone } from '@/dev/testing/testPhone';
+import { checkScaffold, getScaffoldStatus, reportDefect } from '@/dev/testing/accountActions';
+import { createSharedSite, dropRequest, interceptPath, type TestPhone } from '@/dev/testing/testPhone';
 import { listOutboxEntries } from '@/services/outboxService';
 
 import { startAutomaticSync } from './automaticSync';
@@ -11,6 +11,12 @@ async function startSyncing(phone: TestPhone): Promise<void> {
   jest.useFakeTimers();
   stopFunctions.push(startAutomaticSync(phone.account));
   await jest.advanceTimersByTimeAsync(10);
+}
+
+async function startStalledUpload(phone: TestPhone, scaffoldId: string): Promise<void> {
+  phone.interceptor = interceptPath('/photos', () => new Promise(() => {}));
+  await reportDefect(phone.account, scaffoldId, { color: 'green' });
+  await startSyncing(phone);
 }
 
 afterEach(() => {
@@ -27,6 +33,37 @@ test("pulls another member's block when the server announces it", async () => {
   await jest.advanceTimersByTimeAsync(10);
 
   expect(await getScaffoldStatus(foreman.account, scaffoldId)).toBe('blocked');
+});
+
+test("pulls another member's block during a stalled upload", async () => {
+  const { inspector, foreman, scaffoldId } = await createSharedSite();
+  await startStalledUpload(foreman, scaffoldId);
+
+  await reportDefect(inspector.account, scaffoldId);
+  await runSyncNow(inspector.account);
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(await getScaffoldStatus(foreman.account, scaffoldId)).toBe('blocked');
+});
+
+test('sends a check during a stalled upload', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+  await startStalledUpload(foreman, scaffoldId);
+
+  await checkScaffold(foreman.account, scaffoldId);
+  await jest.advanceTimersByTimeAsync(10);
+
+  expect(await listOutboxEntries(foreman.account)).toMatchObject([{ mutation: { kind: 'upload_photo' } }]);
+});
+
+test('pulls once a minute during a stalled upload', async () => {
+  const { foreman, scaffoldId } = await createSharedSite();
+  await startStalledUpload(foreman, scaffoldId);
+  foreman.requests.length = 0;
+
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(foreman.requests).toEqual(['get /sync', 'get /sync']);
 });
 
 test('retries by itself after a network error', async () => {

@@ -14,7 +14,13 @@ export function startAutomaticSync(account: Account): () => void {
 
   function scheduleSync(delayMs: number): void {
     clearTimeout(timer);
-    if (!isStopped) timer = setTimeout(() => void runSync(account), Math.min(delayMs, POLL_INTERVAL_MS));
+    if (!isStopped) timer = setTimeout(runScheduledSync, Math.min(delayMs, POLL_INTERVAL_MS));
+  }
+
+  function runScheduledSync(): void {
+    // A run with uploads can last longer than the interval.
+    scheduleSync(POLL_INTERVAL_MS);
+    void runSync(account);
   }
 
   const unsubscribeFromStatus = account.status.subscribe((status, previous) => {
@@ -28,6 +34,7 @@ export function startAutomaticSync(account: Account): () => void {
     if (isUserAction) void runSync(account);
   });
   const stopLiveUpdates = startLiveUpdates(account);
+  scheduleSync(POLL_INTERVAL_MS);
   void runSyncNow(account);
 
   return () => {

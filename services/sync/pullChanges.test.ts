@@ -1,10 +1,10 @@
 import { addScaffold, checkScaffold, getScaffoldOverview, reportDefect } from '@/dev/testing/accountActions';
 import { HOUR_MS } from '@/dev/testing/durations';
 import {
+  changePage,
   createSharedSite,
   createTestPhone,
   dropRequest,
-  type Interceptor,
   interceptPath,
   removeMember,
   replyWith,
@@ -15,17 +15,9 @@ import { listOutboxEntries } from '@/services/outboxService';
 import { loadSnapshot } from '@/services/overviewService';
 import { editScaffold } from '@/services/scaffoldService';
 import { editSite } from '@/services/siteService';
-import type { SyncPage } from '@/types/records';
 
 import { pullChanges } from './pullChanges';
 import { runSyncNow } from './syncLoop';
-
-function changePage(changes: Partial<SyncPage>): Interceptor {
-  return async (_request, forward) => {
-    const response = await forward();
-    return { ...response, data: { ...(JSON.parse(response.data as string) as SyncPage), ...changes } };
-  };
-}
 
 test("leaves an unsent edit on top of another member's edit", async () => {
   const { inspector, foreman, scaffoldId } = await createSharedSite();

@@ -36,7 +36,7 @@ async function storePage(account: Account, page: SyncPage): Promise<void> {
 }
 
 /** Pulls pages until the phone has all changes. */
-export async function pullChanges(account: Account): Promise<void> {
+export async function pullChanges(account: Account, runBetweenPages?: () => Promise<unknown>): Promise<void> {
   const pullState = await account.database.read(readPullState);
   let page = await fetchPage(account, pullState?.cursor);
   const totalVersionCount = page.site_progress.reduce((sum, site) => sum + site.current_version, 0);
@@ -46,6 +46,7 @@ export async function pullChanges(account: Account): Promise<void> {
       account.status.setState({
         downloadProgress: Math.max(0, 1 - countRemainingVersions(page) / totalVersionCount),
       });
+      await runBetweenPages?.();
       page = await fetchPage(account, page.cursor);
       await storePage(account, page);
     }

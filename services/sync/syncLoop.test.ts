@@ -1,6 +1,7 @@
 import { addScaffold, checkScaffold, reportDefect, takePhoto } from '@/dev/testing/accountActions';
 import { HOUR_MS } from '@/dev/testing/durations';
 import {
+  changePage,
   createSharedSite,
   createTestPhone,
   dropRequest,
@@ -151,6 +152,21 @@ test('interrupts a stalled upload for a new block, and uploads the photo afterwa
   await runSyncNow(account);
 
   expect(foreman.requests.slice(-4)).toEqual(['post /photos', 'post /events', 'get /sync', 'post /photos']);
+});
+
+test('sends a new block between the pages of a download', async () => {
+  const { foreman, siteId, scaffoldId } = await createSharedSite();
+  const { account } = foreman;
+  foreman.interceptor = async (request, forward) => {
+    foreman.interceptor = null;
+    await reportEvent(account, { siteId, scaffoldIds: [scaffoldId], kind: 'storm', note: null });
+    void runSync(account);
+    return changePage({ has_more: true })(request, forward);
+  };
+
+  await runSyncNow(account);
+
+  expect(foreman.requests.slice(0, 3)).toEqual(['get /sync', 'post /events', 'get /sync']);
 });
 
 test('sends an entry whose request was under way when the app was killed', async () => {

@@ -13,6 +13,7 @@ import { pushEntry } from './pushEntry';
 interface LoopState {
   currentRun: Promise<void> | null;
   isRerunRequested: boolean;
+  onRerunRequest: (() => void) | null;
   backoffByEntryId: Map<string, { failureCount: number; failedAtMs: number; delayMs: number }>;
   failedPassCount: number;
 }
@@ -23,6 +24,7 @@ function getLoopState(account: Account): LoopState {
   const state = loopStates.get(account) ?? {
     currentRun: null,
     isRerunRequested: false,
+    onRerunRequest: null,
     backoffByEntryId: new Map(),
     failedPassCount: 0,
   };
@@ -41,12 +43,12 @@ function getRemainingBackoffMs(account: Account, entry: OutboxEntry): number {
 async function findDueEntry(
   account: Account,
   isPhoto: boolean,
-  attemptedIds: Set<string>,
+  postponedIds: Set<string>,
 ): Promise<OutboxEntry | undefined> {
   return listSendableEntries(await listOutboxEntries(account)).find(
     (entry) =>
       (entry.mutation.kind === 'upload_photo') === isPhoto &&
-      !attemptedIds.has(entry.id) &&
+      !postponedIds.has(entry.id) &&
       getRemainingBackoffMs(account, entry) === 0,
   );
 }
@@ -60,40 +62,74 @@ function postponeEntry(account: Account, entry: OutboxEntry): void {
 
 /** Pushes due entries in creation order, and resolves to the errors of those that stay pending. */
 async function pushDueEntries(account: Account, phase: 'records' | 'photos'): Promise<unknown[]> {
-  const state = getLoopState(account);
-  const attemptedIds = new Set<string>();
+  const isPhoto = phase === 'photos';
+  const postponedIds = new Set<string>();
   const errors: unknown[] = [];
   for (;;) {
-    const entry = await findDueEntry(account, phase === 'photos', attemptedIds);
+    const entry = await findDueEntry(account, isPhoto, postponedIds);
     if (!entry) return errors;
-    attemptedIds.add(entry.id);
     try {
-      await pushEntry(account, entry);
-      state.backoffByEntryId.delete(entry.id);
+      await (isPhoto ? uploadPhoto(account, entry) : pushEntry(account, entry));
+      getLoopState(account).backoffByEntryId.delete(entry.id);
     } catch (error) {
       postponeEntry(account, entry);
+      postponedIds.add(entry.id);
       errors.push(error);
       // Without a connection each further entry would wait for its own timeout.
       if (!(error instanceof ApiError) || error.status === null || error.status === 401) return errors;
     }
-    // A record that was saved meanwhile must not wait behind the remaining photos.
-    if (phase === 'photos' && state.isRerunRequested) return errors;
   }
 }
 
-async function runPass(account: Account): Promise<void> {
+function recordFailure(account: Account, error: unknown): void {
+  getLoopState(account).failedPassCount += 1;
+  account.status.setState({ syncError: error });
+}
+
+/** Pushes the records, then pulls. Never rejects. */
+async function exchangeRecords(account: Account): Promise<void> {
   const state = getLoopState(account);
+  state.isRerunRequested = false;
   try {
     // After a restore, replayed entries must be pushed before the newer pending ones.
     if ((await account.database.read(readPullState))?.isEpochUnverified) await pullChanges(account);
-    const recordErrors = await pushDueEntries(account, 'records');
-    await pullChanges(account);
-    const photoErrors = await pushDueEntries(account, 'photos');
+    const errors = await pushDueEntries(account, 'records');
+    await pullChanges(account, async () => {
+      // A record that is saved during a long download must not wait for its end.
+      if (state.isRerunRequested) errors.push(...(await pushDueEntries(account, 'records')));
+    });
     state.failedPassCount = 0;
-    account.status.setState({ syncError: recordErrors[0] ?? photoErrors[0] ?? null });
+    account.status.setState({ syncError: errors[0] ?? null });
   } catch (error) {
-    state.failedPassCount += 1;
-    account.status.setState({ syncError: error });
+    recordFailure(account, error);
+  }
+}
+
+function waitForRerunRequest(state: LoopState): Promise<void> {
+  return new Promise((resolve) => {
+    state.onRerunRequest = resolve;
+    if (state.isRerunRequested) resolve();
+  });
+}
+
+/** An upload can take minutes, so each sync that is requested meanwhile exchanges its records beside it. */
+async function uploadPhoto(account: Account, entry: OutboxEntry): Promise<void> {
+  const state = getLoopState(account);
+  const upload = pushEntry(account, entry);
+  const uploadEnd = Promise.allSettled([upload]).then(() => 'upload_ended' as const);
+  while ((await Promise.race([uploadEnd, waitForRerunRequest(state)])) !== 'upload_ended') {
+    await exchangeRecords(account);
+  }
+  return upload;
+}
+
+/** Never rejects. */
+async function uploadDuePhotos(account: Account): Promise<void> {
+  try {
+    const [error = null] = await pushDueEntries(account, 'photos');
+    account.status.setState(({ syncError }) => ({ syncError: syncError ?? error }));
+  } catch (error) {
+    recordFailure(account, error);
   }
 }
 
@@ -101,20 +137,21 @@ async function runPasses(account: Account): Promise<void> {
   const state = getLoopState(account);
   account.status.setState({ isSyncing: true });
   do {
-    state.isRerunRequested = false;
-    await runPass(account);
+    await exchangeRecords(account);
+    if (state.failedPassCount === 0) await uploadDuePhotos(account);
   } while (state.isRerunRequested && account.status.getState().endReason === null);
   state.currentRun = null;
   account.status.setState({ isSyncing: false });
 }
 
 /**
- * Pushes records, pulls, then uploads photos. Calls during a run share it and add one more pass.
+ * Pushes records, pulls, then uploads photos. Calls during a run share it and add one more exchange of records.
  * Never rejects: a failure is in `account.status`, and its entries stay pending.
  */
 export function runSync(account: Account): Promise<void> {
   const state = getLoopState(account);
   state.isRerunRequested = true;
+  state.onRerunRequest?.();
   state.currentRun ??= Promise.resolve().then(() => runPasses(account));
   return state.currentRun;
 }
