@@ -8,6 +8,7 @@ import { CheckPages } from './pages/checkPages';
 import { getBanner, getCard } from './pages/sitePages';
 import { expect, test as baseTest } from './support/fixtures';
 import { createReleasedScaffold } from './support/releasedScaffold';
+import { buildPhotoDeclaration, buildPhotoForm } from './support/requestBodies';
 
 const DESCRIPTION = 'Guardrail missing on lift 2';
 
@@ -198,3 +199,31 @@ test('a double tap zooms the photo in the viewer', async ({ pages, setup }) => {
 
   await expect.poll(async () => (await photo.boundingBox())?.width).toBe(3 * 390);
 });
+
+for (const [layout, photoCount] of [
+  ['large photo', 1],
+  ['thumbnail', 2],
+] as const) {
+  test(`a press on a ${layout} that loads meanwhile opens the viewer`, async ({ pages, setup }) => {
+    const { page } = pages;
+    let resumeDownloads = () => {};
+    const resumption = new Promise<void>((resolve) => (resumeDownloads = resolve));
+    await page.route(/\/photos\//, (route) => resumption.then(() => route.continue()));
+    const photos = Array.from({ length: photoCount }, () => buildPhotoDeclaration());
+    const defect = await setup.account.createDefect(setup.scaffold, { photos });
+    for (const photo of defect.photos)
+      await setup.account.client.call('uploadPhoto', { body: buildPhotoForm(defect.id, photo.id) });
+    await page.getByRole('button', { name: defect.description }).first().click();
+    const tile = pages.getButton('Defect photo 1');
+    const spinner = tile.locator('[role=progressbar]');
+    await expect(spinner).toBeVisible();
+    await tile.hover();
+
+    await page.mouse.down();
+    resumeDownloads();
+    await expect(spinner).toBeHidden();
+    await page.mouse.up();
+
+    await expect(pages.getButton('Close')).toBeVisible();
+  });
+}

@@ -38,6 +38,8 @@ export function PhotoThumbnail({ photo, size }: PhotoThumbnailProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
+    // A press that began on the loading indicator would be lost when the photo replaces it.
+    pointerEvents: 'box-only',
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
