@@ -59,8 +59,3 @@ export function listScaffoldIds(mutation: Mutation): string[] {
       return [];
   }
 }
-
-/** Counts what the user did: entries of one group are one item. */
-export function countOutboxItems(entries: OutboxEntry[]): number {
-  return new Set(entries.map((entry) => entry.groupId)).size;
-}

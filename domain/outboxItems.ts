@@ -28,6 +28,10 @@ export function groupOutboxEntries(entries: OutboxEntry[]): OutboxItem[] {
   return [...itemsByGroupId.values()];
 }
 
+export function countOutboxItems(entries: OutboxEntry[]): number {
+  return groupOutboxEntries(entries).length;
+}
+
 export function listEntryIds(item: OutboxItem, kind: Mutation['kind']): string[] {
   return item.entries.filter((entry) => entry.mutation.kind === kind).map((entry) => entry.id);
 }

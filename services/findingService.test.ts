@@ -6,7 +6,7 @@ import {
   type Finding,
   getChecklistDraftKey,
 } from '@/domain/checklistDraft';
-import { countOutboxItems } from '@/domain/mutations';
+import { countOutboxItems } from '@/domain/outboxItems';
 
 import { readDraft, saveDraft } from './draftService';
 import { blockWithoutPhoto, saveNewDefect } from './findingService';

@@ -1,6 +1,6 @@
 import { addScaffold, checkScaffold, getScaffoldStatus, reportDefect } from '@/dev/testing/accountActions';
 import { createSharedSite, createTestPhone, interceptPath, replyWith } from '@/dev/testing/testPhone';
-import { countOutboxItems } from '@/domain/mutations';
+import { countOutboxItems } from '@/domain/outboxItems';
 
 import { getErrorCode } from './errorCode';
 import { discardOutboxItem, listOutboxEntries, retryOutboxItem } from './outboxService';

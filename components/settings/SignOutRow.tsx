@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowSpinner } from '@/components/ui/RowSpinner';
 import { useAccount } from '@/contexts/AccountContext';
-import { countOutboxItems } from '@/domain/mutations';
+import { countOutboxItems } from '@/domain/outboxItems';
 import { useAction } from '@/hooks/useAction';
 import { useProfile, useSnapshot } from '@/hooks/useSnapshot';
 import { signOut } from '@/services/sessionService';

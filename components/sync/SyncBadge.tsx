@@ -7,7 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
 import { UNSENT_APPEARANCE } from '@/constants/statusAppearance';
 import { sizes } from '@/constants/theme';
-import { countOutboxItems } from '@/domain/mutations';
+import { countOutboxItems } from '@/domain/outboxItems';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { useHasSyncError, useIsOffline } from '@/hooks/useSyncStatus';
 

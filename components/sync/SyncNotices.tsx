@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { countOutboxItems } from '@/domain/mutations';
+import { countOutboxItems } from '@/domain/outboxItems';
 import { useSnapshot } from '@/hooks/useSnapshot';
 
 import { ClockNotice } from './ClockNotice';
