@@ -38,6 +38,11 @@ export function useSite(siteId: string | undefined): SiteOverview | null {
   return useSnapshot((snapshot) => snapshot.sites.find(({ site }) => site.id === siteId) ?? null);
 }
 
+/** True for a site that a server restored from a backup no longer gives this account. */
+export function useIsSiteMissing({ isDownloaded }: SiteOverview): boolean {
+  return useSnapshot((snapshot) => !isDownloaded && snapshot.isPullComplete);
+}
+
 export function useScaffold(scaffoldId: string | undefined): ScaffoldWithSite | null {
   return useSnapshot((snapshot) => (scaffoldId === undefined ? null : findScaffold(snapshot, scaffoldId)));
 }

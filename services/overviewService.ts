@@ -16,6 +16,7 @@ export interface Snapshot {
   today: CalendarDate;
   /** The server's time at the last pull; null before the first. */
   lastSyncedAt: string | null;
+  isPullComplete: boolean;
   profile: Profile;
   sites: SiteOverview[];
   outbox: OutboxEntry[];
@@ -70,12 +71,14 @@ export async function readSnapshot(
   previous: Snapshot | null = null,
   changedSiteIds: DataChange['siteIds'] = 'all',
 ): Promise<Snapshot> {
-  const lastSyncedAt = (await readPullState(transaction))?.serverTime ?? null;
+  const pullState = await readPullState(transaction);
+  const lastSyncedAt = pullState?.serverTime ?? null;
   const today = resolveToday(account.services.clock.now(), lastSyncedAt);
   const isIncremental = previous?.today === today && changedSiteIds !== 'all';
   return {
     today,
     lastSyncedAt,
+    isPullComplete: pullState?.isComplete ?? false,
     profile: reuseIfEqual(previous?.profile, await getRecord(transaction, 'profiles', account.id)),
     sites: isIncremental
       ? await refreshSites(transaction, previous, changedSiteIds)

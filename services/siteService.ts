@@ -1,7 +1,10 @@
 import type { NewSite, SiteEdit } from '@/types/records';
 
-import type { Account } from './account';
+import { type Account, commitChange } from './account';
+import { readPullState } from './database/pullState';
+import { deleteSite } from './database/siteRecords';
 import { enqueueMutations } from './outboxService';
+import { removeUnreferencedPhotos } from './photoCleanup';
 
 /** Resolves to the new site's id. */
 export async function createSite(account: Account, fields: Omit<NewSite, 'client_id'>): Promise<string> {
@@ -22,4 +25,20 @@ export async function editSite(
   if (Object.keys(changes).length === 0) return;
   const body = { client_id: account.services.createUuid(), ...changes };
   await enqueueMutations(account, () => [{ kind: 'edit_site', siteId, recordId: siteId, body }]);
+}
+
+/** Deletes this phone's copy of a site that the server no longer gives the account. Rejects for any other site. */
+export async function removeMissingSite(account: Account, siteId: string): Promise<void> {
+  await commitChange(account, async (transaction) => {
+    const partialDownloads = await transaction.select(
+      "SELECT 1 FROM site_downloads WHERE site_id = ? AND state = 'partial'",
+      [siteId],
+    );
+    // The rows of a site in the cursor would never be pulled again.
+    if (partialDownloads.length === 0 || !(await readPullState(transaction))?.isComplete)
+      throw new Error(`site ${siteId} is not missing on the server`);
+    await deleteSite(transaction, siteId);
+    return { siteIds: [siteId], isUserAction: true };
+  });
+  await removeUnreferencedPhotos(account);
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScaffoldCard } from '@/components/scaffolds/ScaffoldCard';
 import { CardSectionList } from '@/components/sites/CardSectionList';
-import { DownloadProgressCard } from '@/components/sites/DownloadProgressCard';
+import { IncompleteSiteNotice } from '@/components/sites/IncompleteSiteNotice';
 import { NoResultsState } from '@/components/sites/NoResultsState';
 import { SiteShortcuts } from '@/components/sites/SiteShortcuts';
 import { Button } from '@/components/ui/Button';
@@ -19,11 +19,8 @@ import { isStanding, sortScaffolds } from '@/domain/siteSummary';
 
 const MIN_SEARCHABLE_SCAFFOLD_COUNT = 8;
 
-export function ScaffoldList({
-  siteOverview: { site, isDownloaded, scaffolds },
-}: {
-  siteOverview: SiteOverview;
-}) {
+export function ScaffoldList({ siteOverview }: { siteOverview: SiteOverview }) {
+  const { site, isDownloaded, scaffolds } = siteOverview;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
@@ -45,8 +42,7 @@ export function ScaffoldList({
           message={t('sites.detail.archivedMessage')}
         />
       )}
-      {!isDownloaded && <Notice icon="cloud-download-outline" message={t('sites.detail.loading')} />}
-      {!isDownloaded && <DownloadProgressCard />}
+      {!isDownloaded && <IncompleteSiteNotice siteOverview={siteOverview} />}
       <SiteShortcuts site={site} />
       {!isEmpty && (
         <PageTitle

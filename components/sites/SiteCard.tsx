@@ -13,7 +13,7 @@ import { radius, spacing } from '@/constants/theme';
 import { countDueItems } from '@/domain/dueItems';
 import type { SiteOverview } from '@/domain/overview';
 import { type LightSegment, listLightSegments, type SiteSummary, summarizeSite } from '@/domain/siteSummary';
-import { useToday } from '@/hooks/useSnapshot';
+import { useIsSiteMissing, useToday } from '@/hooks/useSnapshot';
 import { useTheme } from '@/hooks/useTheme';
 import { joinDetails } from '@/utils/formatText';
 
@@ -31,6 +31,7 @@ export const SiteCard = memo(function SiteCard({ siteOverview }: { siteOverview:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const isMissing = useIsSiteMissing(siteOverview);
   const { site, trafficLight } = siteOverview;
 
   const summary = summarizeSite(siteOverview, today);
@@ -38,7 +39,7 @@ export const SiteCard = memo(function SiteCard({ siteOverview }: { siteOverview:
   const appearance = unmonitoredStatus
     ? STATUS_APPEARANCE[unmonitoredStatus]
     : TRAFFIC_LIGHT_APPEARANCE[trafficLight];
-  const summaryText = formatSummary(t, summary);
+  const summaryText = isMissing ? t('sites.missing.title') : formatSummary(t, summary);
   const dueCount = countDueItems(siteOverview, today);
   const dueText = unmonitoredStatus ? null : t('sites.dueCount', { dueCount });
   const lightText = t('sites.light', { light: t(`terms.trafficLight.${trafficLight}`) });

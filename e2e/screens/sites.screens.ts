@@ -5,6 +5,7 @@ import type { SyncPage } from '@/types/records';
 import { pressButton } from '../pages/controls';
 import { getBanner, getCard, openCards } from '../pages/sitePages';
 import { captureScreen, expect, test } from '../support/fixtures';
+import { createReleasedScaffold } from '../support/releasedScaffold';
 
 const SITE_NAME = 'Schulstraße Neubau';
 
@@ -190,4 +191,23 @@ test('accessibility: a first sync that is half done', async ({ api, openPhone, t
   await expect(getBanner(page)).toContainText(t('scaffolds.banner.loadingTitle'));
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await captureScreen(page, 'scaffold-downloading');
+});
+
+test('accessibility: a site that a restored server lacks', async ({ api, openPhone, t }) => {
+  const { account } = await createReleasedScaffold(api);
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await openCards(page, SITE_NAME);
+  await expect(getCard(page, 'North façade')).toBeVisible();
+  await page.route(/\/sync\?since=/, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...((await response.json()) as SyncPage), epoch: 'restored' } });
+  });
+  await phone.returnToForeground();
+
+  await expect(page.getByText(t('sites.missing.message'))).toBeVisible();
+  await captureScreen(page, 'site-missing');
+  await pressButton(page, t('sites.missing.remove'));
+  await expect(page.getByText(t('sites.missing.removeMessage'))).toBeVisible();
+  await captureScreen(page, 'site-missing-dialog');
 });

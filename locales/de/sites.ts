@@ -59,6 +59,17 @@ export const sites: typeof english = {
     archivedMessage:
       'Die Einträge bleiben lesbar und exportierbar. Die Gerüste werden nicht überwacht und dürfen nicht betreten werden. Wem die Baustelle gehört, kann sie wiederherstellen.',
   },
+  missing: {
+    title: 'Für Sie nicht mehr auf dem Server',
+    message:
+      'Der Server wurde aus einer Sicherung wiederhergestellt. Bitten Sie die Person, der die Baustelle gehört, Standfest zu öffnen und Sie erneut einzuladen. Bis dahin wird kein Status angezeigt: Betreten Sie diese Gerüste nicht.',
+    remove: 'Von diesem Telefon entfernen',
+    removeTitle: '„{{site}}“ von diesem Telefon entfernen?',
+    removeMessage:
+      'Manche Einträge gibt es vielleicht nur noch auf diesem Telefon. Ihre nicht gesendeten Einträge bleiben erhalten. Die Baustelle kommt zurück, wenn Sie erneut eingeladen werden.',
+    removeConfirm: 'Entfernen',
+    removed: 'Baustelle von diesem Telefon entfernt',
+  },
   archive: {
     action: 'Baustelle archivieren',
     title: 'Baustelle archivieren?',

@@ -55,6 +55,17 @@ export const sites = {
     archivedMessage:
       'Its records can be read and exported. Its scaffolds are not monitored and must not be used. The owner can restore it.',
   },
+  missing: {
+    title: 'No longer on the server for you',
+    message:
+      'The server was restored from a backup. Ask the site’s owner to open Standfest and invite you again. Until then no status is shown: stay off these scaffolds.',
+    remove: 'Remove from this phone',
+    removeTitle: 'Remove “{{site}}” from this phone?',
+    removeMessage:
+      'This phone may hold the only copy of some of its records. Your unsent items stay. The site comes back when you are invited again.',
+    removeConfirm: 'Remove',
+    removed: 'Site removed from this phone',
+  },
   archive: {
     action: 'Archive site',
     title: 'Archive this site?',

@@ -5,6 +5,8 @@ export interface PullState {
   epoch: string;
   cursor: string;
   serverTime: string;
+  /** True when the last page had no successor. */
+  isComplete?: boolean;
   /** Set by a sign-in. A restore revokes all sessions, so the epoch may have changed. */
   isEpochUnverified?: boolean;
 }

@@ -94,3 +94,12 @@ export async function selectSiteRecords(
   }
   return [...recordsById.values()];
 }
+
+/** Unsent outbox entries stay. */
+export async function deleteSite(transaction: Transaction, siteId: string): Promise<void> {
+  for (const table of ['scaffolds', 'inspections', 'defects', 'events', 'site_downloads']) {
+    await transaction.run(`DELETE FROM ${table} WHERE site_id = ?`, [siteId]);
+  }
+  await transaction.run('DELETE FROM sites WHERE id = ?', [siteId]);
+  await transaction.run("DELETE FROM outbox WHERE site_id = ? AND state = 'done'", [siteId]);
+}

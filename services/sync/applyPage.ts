@@ -5,6 +5,7 @@ import { listRecordIds, rebuildLocalRecords } from '@/services/database/localCha
 import { listUnsentEntries, markEntryDone, reopenAllEntries } from '@/services/database/outboxTable';
 import { readPullState, writePullState } from '@/services/database/pullState';
 import { saveConfirmedRecords } from '@/services/database/recordTables';
+import { deleteSite } from '@/services/database/siteRecords';
 import type { SyncPage } from '@/types/records';
 
 export interface AppliedPage {
@@ -36,15 +37,6 @@ async function listSitesLostBeforeFirstPull(transaction: Transaction): Promise<s
     "SELECT id FROM sites JOIN site_downloads ON site_id = id WHERE state = 'created_here' AND confirmed IS NOT NULL",
   );
   return rows.map((row) => row.id);
-}
-
-/** Unsent outbox entries stay. */
-async function deleteSite(transaction: Transaction, siteId: string): Promise<void> {
-  for (const table of ['scaffolds', 'inspections', 'defects', 'events', 'site_downloads']) {
-    await transaction.run(`DELETE FROM ${table} WHERE site_id = ?`, [siteId]);
-  }
-  await transaction.run('DELETE FROM sites WHERE id = ?', [siteId]);
-  await transaction.run("DELETE FROM outbox WHERE site_id = ? AND state = 'done'", [siteId]);
 }
 
 /** A pulled record proves that its push arrived, also when the reply was lost. */
@@ -103,6 +95,11 @@ export async function applyPage(
     affectedEntries.map((entry) => entry.mutation),
   );
 
-  await writePullState(transaction, { epoch: page.epoch, cursor: page.cursor, serverTime: page.server_time });
+  await writePullState(transaction, {
+    epoch: page.epoch,
+    cursor: page.cursor,
+    serverTime: page.server_time,
+    isComplete: !page.has_more,
+  });
   return { isNewEpoch, lostSiteIds, changedSiteIds: [...pulledSiteIds, ...lostSiteIds] };
 }
