@@ -56,6 +56,10 @@ export function getClosingDraftKey(defectId: string): string {
   return `closing:${defectId}`;
 }
 
+export function getMarkupDraftKey(photoId: string): string {
+  return `markup:${photoId}`;
+}
+
 /** A marked copy becomes the evidence, and its source is kept as the original. */
 export function declarePhotos(photos: DraftPhoto[]): PhotoDeclaration[] {
   return photos.flatMap<PhotoDeclaration>(({ source, markup }) =>

@@ -14,13 +14,17 @@ beforeEach(async () => {
   await openFromScaffold(phone, 'Report defect');
 });
 
-async function drawOnPhoto(): Promise<void> {
+async function openMarkup(): Promise<void> {
   jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(1600, 1200));
-  await pressControl('Camera');
   await pressControl('Mark up photo 1');
   fireEvent(await screen.findByTestId('markup-area'), 'layout', {
     nativeEvent: { layout: { width: 400, height: 600 } },
   });
+}
+
+async function drawOnPhoto(): Promise<void> {
+  await pressControl('Camera');
+  await openMarkup();
   const surface = screen.getByLabelText('Drawing area');
   fireEvent(surface, 'responderGrant', {
     nativeEvent: { locationX: 10, locationY: 10, pageX: 10, pageY: 110 },
@@ -127,4 +131,30 @@ test('saves the photo alone when its markup was undone', async () => {
   expect(await listRecords(phone, 'defects')).toMatchObject([
     { photos: [{ kind: 'evidence', original_photo_id: null }] },
   ]);
+});
+
+test('keeps unconfirmed markup when the app is killed', async () => {
+  await describeDefect('Tie loose', 'Minor');
+  await drawOnPhoto();
+  await killApp(phone);
+
+  await openFromScaffold(phone, 'Report defect');
+  await openMarkup();
+  await pressControl('Use photo');
+  await pressControl('Save defect');
+
+  await screen.findByText('Defect saved');
+  expect(await listRecords(phone, 'defects')).toMatchObject([
+    { photos: [{ kind: 'evidence' }, { kind: 'original' }] },
+  ]);
+});
+
+test('does not bring discarded markup back', async () => {
+  await drawOnPhoto();
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  await openMarkup();
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
