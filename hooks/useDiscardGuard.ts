@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { showConfirmation } from '@/stores/feedbackStore';
 
-export function confirmDiscard(t: TFunction): Promise<boolean> {
+export function confirmDiscard(
+  t: TFunction,
+  message: string = t('common.discardDialog.message'),
+): Promise<boolean> {
   return showConfirmation({
     title: t('common.discardDialog.title'),
-    message: t('common.discardDialog.message'),
+    message,
     confirmLabel: t('common.discardDialog.confirm'),
     cancelLabel: t('common.discardDialog.cancel'),
     icon: 'trash-outline',
@@ -42,15 +45,7 @@ export function useDiscardGuard(
   async function confirmLeave(action: NavigationAction) {
     if (isLeaveAllowed.current) return navigation.dispatch(action);
     if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) return onStepBack();
-    const shouldDiscard = await showConfirmation({
-      title: t('common.discardDialog.title'),
-      message: message ?? t('common.discardDialog.message'),
-      confirmLabel: t('common.discardDialog.confirm'),
-      cancelLabel: t('common.discardDialog.cancel'),
-      icon: 'trash-outline',
-      isDestructive: true,
-    });
-    if (!shouldDiscard) return;
+    if (!(await confirmDiscard(t, message))) return;
     onDiscard?.();
     navigation.dispatch(action);
   }

@@ -2,15 +2,9 @@ import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-/** Scrolls a `FormScreen` to either end, without animation under reduced motion. */
+/** Scrolls a `FormScreen` to its end, without animation under reduced motion. */
 export function useFormScroll() {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-
-  function scrollToTop(): void {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
-      scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced }),
-    );
-  }
 
   function scrollToEnd(): void {
     void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) =>
@@ -18,5 +12,5 @@ export function useFormScroll() {
     );
   }
 
-  return { scrollRef, scrollToTop, scrollToEnd };
+  return { scrollRef, scrollToEnd };
 }

@@ -29,7 +29,7 @@ export function useResultForm(overview: ScaffoldOverview, checklist: Checklist<Q
   const blockIds = [...blocks.events, ...blocks.defects].map((block) => block.id);
   const form = useForm({
     defaultValues: checklist.draft.resultValues,
-    // The step decides, since a focused text field would scroll an error above it out of sight.
+    // The form would focus in mount order, and the ticks mount last when a block arrives.
     shouldFocusError: false,
     resolver: zodResolver(createResultSchema({ today, restriction, blockIds })),
   });
@@ -58,7 +58,7 @@ export function useResultForm(overview: ScaffoldOverview, checklist: Checklist<Q
     form,
     restriction,
     blocks,
-    hasBlocks: blockIds.length > 0,
+    blockIds,
     result,
     reason,
     deadline,

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { ProfileFields } from '@/components/auth/ProfileFields';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { useServices } from '@/contexts/ServicesContext';
 import { profileFormSchema } from '@/domain/accountForms';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -21,7 +20,7 @@ export function ProfileSetupScreen({ navigation, route }: ScreenProps<'ProfileSe
     resolver: zodResolver(profileFormSchema),
     defaultValues: { name: '', company: '', role: undefined },
   });
-  const { submit, isSubmitting, formError } = useFormSubmit(form, async (profile) =>
+  const submission = useFormSubmit(form, async (profile) =>
     enterSession(services, await verifySignInCode(services, route.params.code, profile)),
   );
   useDiscardGuard(form.formState.isDirty);
@@ -32,12 +31,11 @@ export function ProfileSetupScreen({ navigation, route }: ScreenProps<'ProfileSe
       title={t('auth.profileSetup.title')}
       subtitle={t('errors.profile_required')}
       onBack={() => navigation.goBack()}
+      footer={<SubmitFooter label={t('auth.register.submit')} submission={submission} />}
     >
       <FormProvider {...form}>
         <ProfileFields />
       </FormProvider>
-      {formError && <Notice tone="red" message={formError} />}
-      <Button label={t('auth.register.submit')} isBusy={isSubmitting} onPress={submit} />
     </AuthLayout>
   );
 }

@@ -7,8 +7,7 @@ import { AuthLink } from '@/components/auth/AuthLink';
 import { EmailField } from '@/components/auth/EmailField';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { ProfileFields } from '@/components/auth/ProfileFields';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { useServices } from '@/contexts/ServicesContext';
 import { registerFormSchema } from '@/domain/accountForms';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -24,7 +23,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
     resolver: zodResolver(registerFormSchema),
     defaultValues: { email: '', password: '', name: '', company: '', role: undefined },
   });
-  const { submit, isSubmitting, formError } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     async (fields) => enterSession(services, await registerAccount(services, fields)),
     { email_taken: 'email' },
@@ -37,6 +36,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
       title={t('auth.register.title')}
       subtitle={t('auth.register.subtitle')}
       onBack={() => navigation.goBack()}
+      footer={<SubmitFooter label={t('auth.register.submit')} submission={submission} />}
       footnote={
         <AuthLink
           question={t('auth.register.hasAccount')}
@@ -49,23 +49,17 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         control={form.control}
         name="email"
         autoComplete="email"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        onNext={() => form.setFocus('password')}
       />
       <NewPasswordField
         control={form.control}
         name="password"
         label={t('auth.fields.password')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('name')}
+        onNext={() => form.setFocus('name')}
       />
       <FormProvider {...form}>
         <ProfileFields />
       </FormProvider>
-      {formError && <Notice tone="red" message={formError} />}
-      <Button label={t('auth.register.submit')} isBusy={isSubmitting} onPress={submit} />
     </AuthLayout>
   );
 }

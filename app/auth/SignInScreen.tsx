@@ -55,9 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         control={form.control}
         name="email"
         autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        onNext={() => form.setFocus('password')}
       />
       <FormTextField
         control={form.control}

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { type FieldErrors, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RefusalScreen } from '@/components/forms/RefusalScreen';
@@ -28,7 +28,6 @@ import {
 import { isSameConfiguration } from '@/domain/scaffoldStatus';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormScroll } from '@/hooks/useFormScroll';
 import { useScaffold, useSite, useToday } from '@/hooks/useSnapshot';
 import { createScaffold, editScaffold } from '@/services/scaffoldService';
 import type { ConfirmOptions } from '@/stores/feedbackStore';
@@ -62,7 +61,6 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
   const account = useAccount();
   const today = useToday();
   const { runAction } = useAction();
-  const { scrollRef, scrollToTop } = useFormScroll();
   // Changes are measured against the scaffold as it was opened, so that a save keeps what others edit meanwhile.
   const [openedScaffold] = useState(overview?.scaffold ?? null);
   const form = useForm({
@@ -102,14 +100,8 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
     });
   }
 
-  // An invalid text field is focused by the form, but the class buttons cannot take the focus.
-  function revealClassError(errors: FieldErrors<ScaffoldFormInput>) {
-    if (errors.scaffold_class) scrollToTop();
-  }
-
   return (
     <FormScreen
-      scrollRef={scrollRef}
       header={
         <FormHeader
           title={t(openedScaffold ? 'scaffolds.edit' : 'scaffolds.editor.newTitle')}
@@ -122,7 +114,7 @@ function ScaffoldForm({ siteOverview: { site, scaffolds }, overview }: ScaffoldF
             <Button
               icon="checkmark"
               label={t('scaffolds.editor.save')}
-              onPress={() => form.handleSubmit(saveScaffold, revealClassError)()}
+              onPress={() => form.handleSubmit(saveScaffold)()}
             />
           }
         />

@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { FormHeader } from '@/components/navigation/FormHeader';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
-import { Button } from '@/components/ui/Button';
-import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
@@ -28,7 +27,7 @@ export function PasswordEditorScreen({ navigation }: ScreenProps<'PasswordEditor
     defaultValues: { current_password: '', new_password: '' },
   });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const { submit, isSubmitting, formError } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     await changePassword(account, fields);
     showToast(t('auth.password.saved'));
     allowLeave();
@@ -39,17 +38,9 @@ export function PasswordEditorScreen({ navigation }: ScreenProps<'PasswordEditor
   return (
     <FormScreen
       header={<FormHeader title={title} subtitle={email} />}
-      footer={
-        <Footer
-          primary={<Button label={t('auth.password.submit')} isBusy={isSubmitting} onPress={submit} />}
-        />
-      }
+      footer={<SubmitFooter label={t('auth.password.submit')} submission={submission} />}
     >
-      {formError ? (
-        <Notice tone="red" message={formError} />
-      ) : (
-        <OnlineOnlyNotice message={t('settings.password.offline')} />
-      )}
+      {!submission.formError && <OnlineOnlyNotice message={t('settings.password.offline')} />}
       {hasPassword && (
         <FormTextField
           control={form.control}
@@ -59,16 +50,14 @@ export function PasswordEditorScreen({ navigation }: ScreenProps<'PasswordEditor
           icon="lock-open-outline"
           isPassword
           autoComplete="current-password"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('new_password')}
+          onNext={() => form.setFocus('new_password')}
         />
       )}
       <NewPasswordField
         control={form.control}
         name="new_password"
         label={t('auth.fields.newPassword')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <Notice icon="phone-portrait-outline" message={t('settings.password.note')} />
     </FormScreen>

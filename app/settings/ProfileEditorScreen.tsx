@@ -3,9 +3,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/auth/ProfileFields';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { FormHeader } from '@/components/navigation/FormHeader';
-import { Button } from '@/components/ui/Button';
-import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
@@ -24,7 +23,7 @@ export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>
   const form = useForm({ resolver: zodResolver(profileFormSchema), defaultValues: { name, company, role } });
   const { isDirty, dirtyFields } = form.formState;
   const { allowLeave } = useDiscardGuard(isDirty);
-  const { submit, isSubmitting, formError } = useFormSubmit(form, async (fields) => {
+  const submission = useFormSubmit(form, async (fields) => {
     if (isDirty) {
       await editProfile(account, {
         ...(dirtyFields.name && { name: fields.name }),
@@ -40,9 +39,8 @@ export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>
   return (
     <FormScreen
       header={<FormHeader title={t('settings.profile.title')} subtitle={email} />}
-      footer={<Footer primary={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />} />}
+      footer={<SubmitFooter label={t('common.save')} submission={submission} />}
     >
-      {formError && <Notice tone="red" message={formError} />}
       <FormProvider {...form}>
         <ProfileFields />
       </FormProvider>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type FieldErrors, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EventFields } from '@/components/events/EventFields';
@@ -17,7 +17,6 @@ import type { SiteOverview } from '@/domain/overview';
 import { isStanding, sortScaffolds } from '@/domain/siteSummary';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormScroll } from '@/hooks/useFormScroll';
 import { useSite, useToday } from '@/hooks/useSnapshot';
 import { useIsOffline } from '@/hooks/useSyncStatus';
 import { reportEvent } from '@/services/eventService';
@@ -48,7 +47,6 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
   const today = useToday();
   const isOffline = useIsOffline();
   const { runAction } = useAction();
-  const { scrollRef, scrollToTop, scrollToEnd } = useFormScroll();
 
   const standing = sortScaffolds(scaffolds.filter(isStanding));
   const preselected = standing.filter(
@@ -85,15 +83,8 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
     navigation.goBack();
   }
 
-  // The form focuses an invalid note, but the two choices cannot take the focus.
-  function revealError(errors: FieldErrors<EventFormInput>) {
-    if (errors.kind) scrollToTop();
-    else if (errors.scaffoldIds) scrollToEnd();
-  }
-
   return (
     <FormScreen
-      scrollRef={scrollRef}
       header={<FormHeader title={t('events.title')} subtitle={site.name} />}
       footer={
         <Footer
@@ -102,7 +93,7 @@ function EventForm({ siteOverview: { site, isDownloaded, scaffolds }, scaffoldId
               variant="danger"
               icon="hand-left"
               label={t('events.block', { count })}
-              onPress={() => handleSubmit(blockScaffolds, revealError)()}
+              onPress={() => handleSubmit(blockScaffolds)()}
             />
           }
         />

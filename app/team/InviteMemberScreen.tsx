@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '@/components/auth/EmailField';
 import { RoleField } from '@/components/auth/RoleField';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
-import { Button } from '@/components/ui/Button';
-import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
 import { invitationFormSchema } from '@/domain/accountForms';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -30,7 +28,7 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
     defaultValues: { email: '', role },
   });
   const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-  const { submit, isSubmitting, formError } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     async (invitation) => {
       const { joined } = await inviteMember(account, siteId, invitation);
@@ -46,23 +44,10 @@ export function InviteMemberScreen({ navigation, route }: ScreenProps<'InviteMem
     <FormScreen
       header={<FormHeader title={t('team.invite.title')} subtitle={site.name} />}
       footer={
-        <Footer
-          primary={
-            <Button
-              icon="paper-plane-outline"
-              label={t('team.invite.submit')}
-              isBusy={isSubmitting}
-              onPress={submit}
-            />
-          }
-        />
+        <SubmitFooter icon="paper-plane-outline" label={t('team.invite.submit')} submission={submission} />
       }
     >
-      {formError ? (
-        <Notice tone="red" message={formError} />
-      ) : (
-        <OnlineOnlyNotice message={t('team.offline')} />
-      )}
+      {!submission.formError && <OnlineOnlyNotice message={t('team.offline')} />}
       <EmailField
         control={form.control}
         name="email"

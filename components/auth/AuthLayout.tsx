@@ -22,13 +22,24 @@ type AuthLayoutProps = {
   notices?: ReactNode;
   /** Shown below the card. */
   footnote?: ReactNode;
+  /** Holds the main button of a form that is longer than the screen. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 const EMBLEM_SIZE = 76;
 
 /** The floating card of every screen that comes before the tabs. */
-export function AuthLayout({ title, subtitle, icon, onBack, notices, footnote, children }: AuthLayoutProps) {
+export function AuthLayout({
+  title,
+  subtitle,
+  icon,
+  onBack,
+  notices,
+  footnote,
+  footer,
+  children,
+}: AuthLayoutProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -42,7 +53,12 @@ export function AuthLayout({ title, subtitle, icon, onBack, notices, footnote, c
     </View>
   );
   return (
-    <FormScreen background={background} header={statusBarSpacer} contentStyle={styles.content}>
+    <FormScreen
+      background={background}
+      header={statusBarSpacer}
+      footer={footer}
+      contentStyle={styles.content}
+    >
       {onBack && (
         <View style={styles.backButton}>
           <IconButton variant="surface" icon="chevron-back" label={t('common.back')} onPress={onBack} />

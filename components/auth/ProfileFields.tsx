@@ -21,9 +21,7 @@ export function ProfileFields() {
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('company')}
+        onNext={() => setFocus('company')}
       />
       <FormTextField
         control={control}

@@ -21,6 +21,7 @@ export function RoleField<Values extends FieldValues, Output>({
       label={t('auth.fields.role')}
       hint={t('auth.qualificationNote')}
       error={fieldState.error?.message}
+      focusRef={field.ref}
       options={ROLES.map((role) => ({
         value: role,
         title: t(`terms.role.${role}`),

@@ -69,6 +69,7 @@ export function DefectFields({ form, finding }: DefectFieldsProps) {
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
+            focusRef={field.ref}
           />
         )}
       />
@@ -87,6 +88,7 @@ export function DefectFields({ form, finding }: DefectFieldsProps) {
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error?.message}
+              focusRef={field.ref}
             />
           )}
         />

@@ -47,7 +47,7 @@ export function DefectForm({ overview: { scaffold, openDefects }, finding, store
 
   function showErrors(errors: FieldErrors<DefectValues>): void {
     playErrorHaptic();
-    if (errors.photos || errors.dueOn) scrollToPhotos();
+    if (errors.photos) scrollToPhotos();
   }
 
   return (

@@ -40,6 +40,7 @@ export function EventFields({ control, scaffolds }: EventFieldsProps) {
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
+            focusRef={field.ref}
           />
         )}
       />
@@ -72,6 +73,7 @@ export function EventFields({ control, scaffolds }: EventFieldsProps) {
               value={field.value}
               onChange={field.onChange}
               error={fieldState.error?.message}
+              focusRef={field.ref}
             />
           </Deferred>
         )}

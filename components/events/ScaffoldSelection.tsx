@@ -3,32 +3,27 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldBinding } from '@/components/ui/Field';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { STATUS_APPEARANCE } from '@/constants/statusAppearance';
 import type { ScaffoldOverview } from '@/domain/overview';
 import { formatStatus } from '@/utils/formatScaffold';
 import { joinDetails } from '@/utils/formatText';
 
-type ScaffoldSelectionProps = {
-  scaffolds: ScaffoldOverview[];
-  value: string[];
-  onChange: (scaffoldIds: string[]) => void;
-  error?: string;
-};
+type ScaffoldSelectionProps = FieldBinding<string[]> & { scaffolds: ScaffoldOverview[] };
 
 const FIRST_PAGE_SIZE = 12;
 
-export function ScaffoldSelection({ scaffolds, value, onChange, error }: ScaffoldSelectionProps) {
+export function ScaffoldSelection({ scaffolds, value, onChange, ...fieldProps }: ScaffoldSelectionProps) {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   const allIds = scaffolds.map(({ scaffold }) => scaffold.id);
 
   return (
     <Field
+      {...fieldProps}
       label={t('events.scaffolds')}
       labelDetail={t('common.progress', { value: value.length, total: scaffolds.length })}
-      error={error}
     >
       <ListGroup>
         {scaffolds.length > 1 && (

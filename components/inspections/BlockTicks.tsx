@@ -1,22 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldBinding } from '@/components/ui/Field';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { EVENT_APPEARANCE } from '@/constants/statusAppearance';
 import type { Defect, ScaffoldEvent } from '@/types/records';
 import { formatDate } from '@/utils/formatDate';
 import { joinDetails } from '@/utils/formatText';
 
-type BlockTicksProps = {
-  events: ScaffoldEvent[];
-  defects: Defect[];
-  value: string[];
-  onChange: (tickedIds: string[]) => void;
-  error?: string;
-};
+type BlockTicksProps = FieldBinding<string[]> & { events: ScaffoldEvent[]; defects: Defect[] };
 
-export function BlockTicks({ events, defects, value, onChange, error }: BlockTicksProps) {
+export function BlockTicks({ events, defects, value, onChange, ...fieldProps }: BlockTicksProps) {
   const { t } = useTranslation();
 
   function getToggleProps(blockId: string) {
@@ -28,7 +22,7 @@ export function BlockTicks({ events, defects, value, onChange, error }: BlockTic
   }
 
   return (
-    <Field label={t('inspections.qualified.ticks')} error={error}>
+    <Field {...fieldProps} label={t('inspections.qualified.ticks')}>
       <ListGroup>
         {events.map((event) => (
           <CheckboxRow

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { DateChoiceField } from '@/components/forms/DateChoiceField';
+import type { FieldBinding } from '@/components/ui/Field';
 import { addDays, addMonths } from '@/domain/calendarDate';
 import { getLatestDeadline } from '@/domain/inspectionRules';
 import { useToday } from '@/hooks/useSnapshot';
 import type { CalendarDate } from '@/types/records';
 
-type DeadlineFieldProps = { value: CalendarDate; onChange: (value: CalendarDate) => void; error?: string };
-
-export function DeadlineField(fieldProps: DeadlineFieldProps) {
+export function DeadlineField(fieldProps: FieldBinding<CalendarDate>) {
   const { t } = useTranslation();
   const today = useToday();
   const choices = [

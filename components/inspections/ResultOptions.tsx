@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { FieldProps } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { OptionGroup } from '@/components/ui/OptionGroup';
 import type { Appearance } from '@/constants/statusAppearance';
@@ -12,12 +13,11 @@ import {
 } from '@/domain/qualifiedInspection';
 import type { Answer } from '@/types/records';
 
-type ResultOptionsProps = {
+type ResultOptionsProps = Pick<FieldProps, 'error' | 'focusRef'> & {
   answers: Answer[];
   restriction: ReleaseRestriction | null;
   value: QualifiedResult | null;
   onChange: (result: QualifiedResult) => void;
-  error?: string;
 };
 
 const OPTION_APPEARANCE: Record<QualifiedResult, Appearance> = {

@@ -11,6 +11,7 @@ import { Header } from '@/components/ui/Header';
 import { Notice } from '@/components/ui/Notice';
 import type { ScaffoldOverview } from '@/domain/overview';
 import type { QualifiedDraft, ResultValues } from '@/domain/qualifiedInspection';
+import { isRelease } from '@/domain/scaffoldStatus';
 import type { Checklist } from '@/hooks/useChecklist';
 import { useFormScroll } from '@/hooks/useFormScroll';
 import { type Decision, useResultForm } from '@/hooks/useResultForm';
@@ -30,11 +31,13 @@ type ResultStepProps = {
   children: ReactNode;
 };
 
+const FIELD_ORDER = ['tickedBlockIds', 'result', 'deadline', 'remarks', 'signatureName'] as const;
+
 export function ResultStep({ overview, checklist, onSign, children }: ResultStepProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { scrollRef, scrollToTop, scrollToEnd } = useFormScroll();
-  const { form, restriction, blocks, hasBlocks, result, reason, deadline, buildDecision } = useResultForm(
+  const { scrollRef, scrollToEnd } = useFormScroll();
+  const { form, restriction, blocks, blockIds, result, reason, deadline, buildDecision } = useResultForm(
     overview,
     checklist,
   );
@@ -44,8 +47,12 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
 
   function showErrors(errors: FieldErrors<ResultValues>): void {
     playErrorHaptic();
-    if (errors.result || errors.tickedBlockIds || errors.deadline) scrollToTop();
-    else form.setFocus(errors.remarks ? 'remarks' : 'signatureName');
+    const firstInvalidField = FIELD_ORDER.find((name) => errors[name]);
+    if (firstInvalidField) form.setFocus(firstInvalidField);
+  }
+
+  function areAllBlocksTicked(tickedIds: string[]): boolean {
+    return blockIds.every((id) => tickedIds.includes(id));
   }
 
   function signInspection(): Promise<void> {
@@ -88,7 +95,7 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
           )}
         />
       )}
-      {hasBlocks && (
+      {blockIds.length > 0 && (
         <Controller
           control={control}
           name="tickedBlockIds"
@@ -96,8 +103,12 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
             <BlockTicks
               {...blocks}
               value={field.value}
-              onChange={field.onChange}
+              onChange={(tickedIds) => {
+                field.onChange(tickedIds);
+                if (result && areAllBlocksTicked(tickedIds)) scrollToEnd();
+              }}
               error={fieldState.error?.message}
+              focusRef={field.ref}
             />
           )}
         />
@@ -113,9 +124,11 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
             value={result}
             onChange={(value) => {
               field.onChange(value);
-              if (!hasBlocks) scrollToEnd();
+              if (!isRelease(value) || areAllBlocksTicked(form.getValues('tickedBlockIds'))) scrollToEnd();
+              else form.setFocus('tickedBlockIds');
             }}
             error={fieldState.error?.message}
+            focusRef={field.ref}
           />
         )}
       />
@@ -124,7 +137,12 @@ export function ResultStep({ overview, checklist, onSign, children }: ResultStep
           control={control}
           name="deadline"
           render={({ field, fieldState }) => (
-            <DeadlineField value={deadline} onChange={field.onChange} error={fieldState.error?.message} />
+            <DeadlineField
+              value={deadline}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+              focusRef={field.ref}
+            />
           )}
         />
       )}

@@ -64,6 +64,7 @@ export function ConfigurationFields({ form, releasedConfiguration }: Configurati
             label={t('terms.loadClass')}
             labelDetail={t('scaffolds.editor.classDetail')}
             error={fieldState.error?.message}
+            focusRef={field.ref}
           >
             <SegmentRow
               label={t('terms.loadClass')}

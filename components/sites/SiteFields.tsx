@@ -43,7 +43,12 @@ export function SiteFields({ control }: { control: Control<SiteFormInput, unknow
         control={control}
         name="working_weekdays"
         render={({ field, fieldState }) => (
-          <WeekdaysField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          <WeekdaysField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            focusRef={field.ref}
+          />
         )}
       />
       <Controller

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldBinding } from '@/components/ui/Field';
 import { SegmentRow } from '@/components/ui/SegmentRow';
 import { formatWeekday } from '@/utils/formatDate';
 
-type WeekdaysFieldProps = { value: number[]; onChange: (value: number[]) => void; error?: string };
-
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-export function WeekdaysField({ value, onChange, error }: WeekdaysFieldProps) {
+export function WeekdaysField({ value, onChange, ...fieldProps }: FieldBinding<number[]>) {
   const { t } = useTranslation();
   const label = t('sites.editor.weekdays');
 
@@ -17,7 +15,7 @@ export function WeekdaysField({ value, onChange, error }: WeekdaysFieldProps) {
   }
 
   return (
-    <Field label={label} hint={t('sites.editor.weekdaysHint')} error={error}>
+    <Field {...fieldProps} label={label} hint={t('sites.editor.weekdaysHint')}>
       <SegmentRow
         label={label}
         role="checkbox"

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -9,7 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
+import { FieldScrollContext } from '@/contexts/FieldScrollContext';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useFieldScroll } from '@/hooks/useFieldScroll';
 
 type FormScreenProps = {
   header?: ReactNode;
@@ -17,7 +19,7 @@ type FormScreenProps = {
   children: ReactNode;
   /** Drawn behind the scrolling content. */
   background?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
   contentStyle?: StyleProp<ViewStyle>;
 };
 
@@ -36,6 +38,9 @@ export function FormScreen({
   const insets = useSafeAreaInsets();
   const pageStyle = useContentStyle();
   const [footerHeight, setFooterHeight] = useState(0);
+  const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollViewRef = scrollRef ?? ownScrollRef;
+  const { contentRef, storeViewportHeight, scrollToField } = useFieldScroll(scrollViewRef);
 
   const stickyFooter = footer ? (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -49,17 +54,21 @@ export function FormScreen({
     <Screen header={header} footer={stickyFooter} isScrollable={false}>
       {background}
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={scrollViewRef}
+        onLayout={storeViewportHeight}
         bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[pageStyle, styles.content, contentStyle]}
+        contentContainerStyle={styles.container}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={[pageStyle, styles.content, contentStyle]}>
+          <FieldScrollContext value={scrollToField}>{children}</FieldScrollContext>
+        </View>
       </KeyboardAwareScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
   content: { gap: spacing.lg },
 });

@@ -10,13 +10,15 @@ import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-export type TextFieldProps = FieldProps &
+export type TextFieldProps = Omit<FieldProps, 'focusRef'> &
   Omit<TextInputProps, 'style' | 'secureTextEntry'> & {
     icon?: IconName;
     /** A unit after the value, such as "kN/m²". */
     suffix?: string;
     /** Hides the text and adds the button that reveals it. */
     isPassword?: boolean;
+    /** Makes the return key read "Next" and call this, with the keyboard left open. */
+    onNext?: () => void;
     ref?: Ref<TextInput>;
   };
 
@@ -30,6 +32,7 @@ export function TextField({
   icon,
   suffix,
   isPassword = false,
+  onNext,
   onFocus,
   onBlur,
   ...inputProps
@@ -56,6 +59,7 @@ export function TextField({
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && PASSWORD_PROPS)}
           {...inputProps}
+          {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
