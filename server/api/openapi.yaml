@@ -134,7 +134,7 @@ paths:
       summary: Serve the page that opens standfest://sign-in?code=… without consuming the code
       security: []
       parameters:
-        - { name: code, in: query, required: true, schema: { type: string, maxLength: 64 } }
+        - $ref: '#/components/parameters/LinkCode'
       responses:
         '200':
           description: The hand-over page.
@@ -148,7 +148,7 @@ paths:
       summary: Serve the page that opens standfest://invitation?code=… without consuming the code
       security: []
       parameters:
-        - { name: code, in: query, required: true, schema: { type: string, maxLength: 64 } }
+        - $ref: '#/components/parameters/LinkCode'
       responses:
         '200':
           description: The hand-over page.
@@ -630,6 +630,13 @@ components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
   parameters:
+    LinkCode:
+      name: code
+      in: query
+      description: Without a well-formed code, the page says that the link is incomplete.
+      allowEmptyValue: true
+      x-go-type-skip-optional-pointer: true
+      schema: { type: string }
     DeviceTime:
       name: X-Device-Time
       in: header

@@ -5,6 +5,7 @@ import (
 	"html/template"
 
 	"github.com/gofiber/fiber/v3"
+	"golang.org/x/text/language"
 
 	"standfest/server/api"
 	"standfest/server/internal/domain"
@@ -14,6 +15,11 @@ import (
 var linkPageSource string
 
 var linkPage = template.Must(template.New("link_page").Parse(linkPageSource))
+
+// linkPageLanguages falls back to its first entry. Fiber's AcceptsLanguages would not take "de-DE" for German.
+var linkPageLanguages = []language.Tag{language.English, language.German}
+
+var linkPageMatcher = language.NewMatcher(linkPageLanguages)
 
 // GetSignInPage serves GET /links/sign-in.
 func (s *Server) GetSignInPage(c fiber.Ctx, params api.GetSignInPageParams) error {
@@ -28,6 +34,7 @@ func (s *Server) GetInvitationPage(c fiber.Ctx, params api.GetInvitationPagePara
 // sendLinkPage never looks the code up, so a mail scanner that follows the link neither uses nor tests it.
 func sendLinkPage(c fiber.Ctx, route, codeText string) error {
 	code, parseError := domain.ParseCode(codeText)
+	_, languageIndex := language.MatchStrings(linkPageMatcher, c.Get(fiber.HeaderAcceptLanguage))
 	c.Set(fiber.HeaderContentType, fiber.MIMETextHTMLCharsetUTF8)
 	c.Set(fiber.HeaderContentSecurityPolicy, "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'")
 	c.Set(fiber.HeaderReferrerPolicy, "no-referrer")
@@ -35,5 +42,5 @@ func sendLinkPage(c fiber.Ctx, route, codeText string) error {
 		IsGerman, IsComplete bool
 		Route                string
 		Code                 domain.Code
-	}{c.AcceptsLanguages("de", "en") == "de", parseError == nil, route, code})
+	}{linkPageLanguages[languageIndex] == language.German, parseError == nil, route, code})
 }

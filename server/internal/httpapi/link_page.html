@@ -6,15 +6,21 @@
 <meta name="robots" content="noindex">
 <title>Standfest</title>
 <style>
-  :root { color-scheme: light dark; --page: #f4f5f9; --card: #fff; --text: #11224e; --secondary: #566074; }
-  @media (prefers-color-scheme: dark) { :root { --page: #0b1226; --card: #16213d; --text: #f1f5f9; --secondary: #a5b0c5; } }
-  body { margin: 0; padding: 64px 24px; background: var(--page); color: var(--text); font: 16px/1.4 system-ui, sans-serif; text-align: center; }
-  h1 { margin: 12px 0 24px; font-size: 32px; }
-  main { max-width: 340px; margin: auto; padding: 8px 24px; border-radius: 20px; background: var(--card); }
-  h2 { font-size: 20px; }
-  p { color: var(--secondary); }
-  a { display: block; padding: 16px; border-radius: 12px; background: #f87b1b; color: #11224e; font-weight: 700; text-decoration: none; }
-  code { color: var(--text); font-size: 24px; font-weight: 700; user-select: all; }
+  :root { color-scheme: light dark; --page: #f4f5f9; --card: #fff; --fill: #f1f3f7; --text: #11224e; --secondary: #566074; }
+  @media (prefers-color-scheme: dark) { :root { --page: #0b1226; --card: #16213d; --fill: #202d4f; --text: #f1f5f9; --secondary: #a5b0c5; } }
+  html {
+    min-height: 100%;
+    background: radial-gradient(circle at 40px 50px, #f87b1b1a 140px, transparent 141px),
+      radial-gradient(circle at right 30px bottom 30px, #f87b1b1a 110px, transparent 111px), var(--page);
+  }
+  body { margin: 0; padding: 64px 16px; color: var(--text); font: 16px/1.4 -apple-system, Roboto, system-ui, sans-serif; text-align: center; }
+  h1 { margin: 8px 0 24px; font-size: 32px; }
+  main { display: grid; gap: 16px; max-width: 340px; margin: auto; padding: 20px; border-radius: 20px; background: var(--card); box-shadow: 0 10px 24px #11224e1f; }
+  h2 { margin: 0; font-size: 20px; }
+  p { margin: 0; color: var(--secondary); }
+  a { padding: 15px; border-radius: 12px; background: #f87b1b; color: #11224e; font-weight: 700; text-decoration: none; }
+  a:active { opacity: 0.7; }
+  code { padding: 12px 4px; border-radius: 12px; background: var(--fill); font: 700 22px ui-monospace, monospace; -webkit-user-select: all; user-select: all; }
 </style>
 </head>
 <body>
@@ -32,7 +38,10 @@
   {{- end}}
   <a href="standfest://{{.Route}}?code={{.Code}}">{{if .IsGerman}}In der App öffnen{{else}}Open in the app{{end}}</a>
   <p>{{if .IsGerman}}Ist die App auf einem anderen Gerät? Geben Sie dort diesen Code ein:{{else}}Is the app on another device? Type this code there:{{end}}</p>
-  <p><code>{{.Code.FormatGroups}}</code></p>
+  <code>{{.Code.FormatGroups}}</code>
+{{- end}}
+{{- if eq .Route "invitation"}}
+  <p>{{if .IsGerman}}Wählen Sie dazu in den Einstellungen der App „Einladungscode eingeben“.{{else}}To do so, choose “Enter invitation code” in the app’s settings.{{end}}</p>
 {{- end}}
 </main>
 </body>
