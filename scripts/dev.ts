@@ -1,9 +1,10 @@
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { spawn, spawnSync, type ChildProcessByStdio } from 'node:child_process';
 import path from 'node:path';
+import type { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 
 import { ROOT_DIRECTORY } from './paths';
-import { DATABASE_URL, runWithAdminConnection } from './postgres';
+import { DATABASE_URL, runWithAdminConnection, runWithConnection } from './postgres';
 import { runScript } from './runScript';
 import { seedServer } from './seedServer';
 import { startExpo } from './startExpo';
@@ -15,7 +16,9 @@ const SERVER_BINARY_PATH = path.join(
   DATA_DIRECTORY,
   process.platform === 'win32' ? 'dev-server.exe' : 'dev-server',
 );
-const HEALTH_POLL_INTERVAL_MS = 200;
+const POLL_INTERVAL_MS = 200;
+/** What server/dev/devmail prints for one mail. */
+const PRINTED_MAIL_PATTERN = /\n--- Mail ---\n.*?------------\n/gs;
 const DEMO_HINT = '`npm run demo` runs the app without Go and PostgreSQL.';
 
 async function checkPostgres(): Promise<void> {
@@ -47,11 +50,35 @@ function isServerHealthy(): Promise<boolean> {
   );
 }
 
-function spawnServer(): ChildProcess {
+function spawnServer(): ChildProcessByStdio<null, Readable, null> {
   return spawn(SERVER_BINARY_PATH, {
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'pipe', 'inherit'],
     env: { ...process.env, PORT, DATABASE_URL, DATA_DIRECTORY },
   });
+}
+
+/** The server sends mail outside the request that caused it. */
+function waitForMailDelivery(): Promise<void> {
+  return runWithConnection(DATABASE_URL, async (client) => {
+    const query =
+      'SELECT 1 FROM queued_mails WHERE attempt_count = 0 AND expires_at > now() AND next_attempt_at <= now()';
+    do await setTimeout(POLL_INTERVAL_MS);
+    while ((await client.query(query)).rowCount);
+  });
+}
+
+/** Prints `serverOutput`, apart from the sample data's mails, which would bury the test logins. */
+async function seedWithoutPrintingMails(serverOutput: Readable): Promise<void> {
+  let bufferedText = '';
+  const bufferText = (text: string) => (bufferedText += text);
+  serverOutput.setEncoding('utf8').on('data', bufferText);
+  try {
+    await seedServer(SERVER_URL, DATA_DIRECTORY);
+    await waitForMailDelivery();
+  } finally {
+    process.stdout.write(bufferedText.replace(PRINTED_MAIL_PATTERN, ''));
+    serverOutput.off('data', bufferText).pipe(process.stdout);
+  }
 }
 
 runScript(async () => {
@@ -65,8 +92,8 @@ runScript(async () => {
     if (status) console.error(`\nThe server exited with status ${status}.`);
     process.exit(status ?? 0);
   });
-  while (!(await isServerHealthy())) await setTimeout(HEALTH_POLL_INTERVAL_MS);
+  while (!(await isServerHealthy())) await setTimeout(POLL_INTERVAL_MS);
 
-  await seedServer(SERVER_URL, DATA_DIRECTORY);
+  await seedWithoutPrintingMails(server.stdout);
   await startExpo({ EXPO_PUBLIC_DEV_SERVER_PORT: PORT });
 });

@@ -9,12 +9,19 @@ export function getDatabaseUrl(databaseName: string): string {
   return Object.assign(new URL(DATABASE_URL), { pathname: databaseName }).href;
 }
 
-export async function runWithAdminConnection(task: (client: Client) => Promise<unknown>): Promise<void> {
-  const client = new Client({ connectionString: getDatabaseUrl('postgres'), connectionTimeoutMillis: 5000 });
+export async function runWithConnection(
+  url: string,
+  task: (client: Client) => Promise<unknown>,
+): Promise<void> {
+  const client = new Client({ connectionString: url, connectionTimeoutMillis: 5000 });
   await client.connect();
   try {
     await task(client);
   } finally {
     await client.end();
   }
+}
+
+export function runWithAdminConnection(task: (client: Client) => Promise<unknown>): Promise<void> {
+  return runWithConnection(getDatabaseUrl('postgres'), task);
 }
