@@ -16,6 +16,8 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 const TAB_BAR_HEIGHT = 60;
 const MAX_BADGE_COUNT = 99;
+/** Keeps the icon recognisable beside a count of two digits. */
+const BADGE_OVERHANG = 12;
 
 function getTabOptions(title: string, icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -48,7 +50,13 @@ export function TabNavigator() {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...typography.captionBold, fontFamily: 'System' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-        tabBarBadgeStyle: { backgroundColor: tones.red.solid, color: tones.red.onSolid, fontWeight: '700' },
+        tabBarBadgeStyle: {
+          backgroundColor: tones.red.solid,
+          color: tones.red.onSolid,
+          fontFamily: 'System',
+          fontWeight: '700',
+          end: -BADGE_OVERHANG,
+        },
       }}
     >
       <Tabs.Screen

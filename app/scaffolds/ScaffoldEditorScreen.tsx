@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RefusalScreen } from '@/components/forms/RefusalScreen';
+import { MessageScreen } from '@/components/forms/MessageScreen';
 import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { ConfigurationFields } from '@/components/scaffolds/ConfigurationFields';
@@ -47,7 +47,7 @@ export function ScaffoldEditorScreen({ route }: ScreenProps<'ScaffoldEditor'>) {
   if (!siteOverview || (scaffoldId !== undefined && !overview)) return <UnavailableScreen />;
   if (overview || !isLimitReached) return <ScaffoldForm siteOverview={siteOverview} overview={overview} />;
   return (
-    <RefusalScreen
+    <MessageScreen
       screenTitle={t('scaffolds.editor.newTitle')}
       title={t('scaffolds.editor.limitTitle')}
       message={t('errors.scaffold_limit_reached')}

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EventFields } from '@/components/events/EventFields';
-import { RefusalScreen } from '@/components/forms/RefusalScreen';
+import { MessageScreen } from '@/components/forms/MessageScreen';
 import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +30,7 @@ export function ReportEventScreen({ route }: ScreenProps<'ReportEvent'>) {
   if (!siteOverview) return <UnavailableScreen />;
   if (!siteOverview.scaffolds.some(isStanding)) {
     return (
-      <RefusalScreen
+      <MessageScreen
         screenTitle={t('events.title')}
         title={t('events.empty.title')}
         message={t('events.empty.message')}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RefusalScreen } from '@/components/forms/RefusalScreen';
+import { MessageScreen } from '@/components/forms/MessageScreen';
 import { FormHeader } from '@/components/navigation/FormHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { SiteFields } from '@/components/sites/SiteFields';
@@ -33,7 +33,7 @@ export function SiteEditorScreen({ route }: ScreenProps<'SiteEditor'>) {
     return siteOverview ? <SiteForm site={siteOverview.site} /> : <UnavailableScreen />;
   if (!isLimitReached) return <SiteForm site={null} />;
   return (
-    <RefusalScreen
+    <MessageScreen
       screenTitle={t('sites.editor.newTitle')}
       title={t('sites.editor.limitTitle')}
       message={t('errors.site_limit_reached')}

@@ -70,6 +70,15 @@ test('says when a search finds nothing', async () => {
   expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
 });
 
+test('shows all sites again after a search that found nothing', async () => {
+  await renderApp(await createReleasedDevice());
+  await fillFields({ [SEARCH_LABEL]: 'Rathaus' });
+
+  await pressControl('Show all');
+
+  expect(await screen.findByText('Schulstraße Neubau')).toBeOnTheScreen();
+});
+
 test('lists an archived site apart', async () => {
   const phone = await createReleasedDevice();
   await editSite(phone.account, phone.siteId, { archived: true });

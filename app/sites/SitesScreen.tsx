@@ -125,7 +125,7 @@ export function SitesScreen() {
             <ReminderRequestNotice />
           </>
         }
-        empty={hasSites ? <NoResultsState /> : <NoSitesState />}
+        empty={hasSites ? <NoResultsState onClear={() => setQuery('')} /> : <NoSitesState />}
         footer={hasSites && query === '' ? joinButton : undefined}
       />
     </Screen>

@@ -44,9 +44,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '27%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
+    minWidth: '30%',
+    padding: 10,
     borderRadius: radius.card,
   },
   // The other labels are single words, which shrinking would break.

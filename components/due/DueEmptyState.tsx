@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { useAccount } from '@/contexts/AccountContext';
 import { useHasSynced, useSites } from '@/hooks/useSnapshot';
 import { useHasSyncError } from '@/hooks/useSyncStatus';
+import { runSyncNow } from '@/services/sync/syncLoop';
 
 /** Says "All done" only when the phone has every record. */
 export function DueEmptyState() {
   const { t } = useTranslation();
+  const account = useAccount();
   const sites = useSites();
   const hasSynced = useHasSynced();
   const hasSyncError = useHasSyncError();
@@ -19,7 +23,9 @@ export function DueEmptyState() {
         illustration="error"
         title={t('due.incomplete.title')}
         message={t('due.incomplete.message')}
-      />
+      >
+        <Button icon="refresh" label={t('common.retry')} onPress={() => runSyncNow(account)} />
+      </EmptyState>
     );
   }
   return (

@@ -43,7 +43,7 @@ export function ScaffoldDataRow({ scaffold }: { scaffold: ScaffoldFields }) {
       <BottomSheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         {facts.map(({ label, value }) => (
           <Field key={label} label={label}>
-            <Text color="textSecondary">{value || t('common.notSpecified')}</Text>
+            <Text color={value ? 'text' : 'textSecondary'}>{value || t('common.notSpecified')}</Text>
           </Field>
         ))}
         <CallErectorButton scaffold={scaffold} />

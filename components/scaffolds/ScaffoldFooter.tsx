@@ -17,7 +17,7 @@ export function ScaffoldFooter({ overview, site }: { overview: ScaffoldOverview;
 
   return (
     <Footer
-      isEvenlySplit
+      isSplitByLabel
       secondary={
         canInspect && (
           <Button

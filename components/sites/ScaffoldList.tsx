@@ -78,7 +78,9 @@ export function ScaffoldList({ siteOverview }: { siteOverview: SiteOverview }) {
       getKey={({ scaffold }) => scaffold.id}
       renderCard={(overview) => <ScaffoldCard overview={overview} />}
       header={header}
-      empty={isEmpty ? emptyState : deferredQuery === '' ? null : <NoResultsState />}
+      empty={
+        isEmpty ? emptyState : deferredQuery === '' ? null : <NoResultsState onClear={() => setQuery('')} />
+      }
     />
   );
 }

@@ -88,7 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg - sizes.cardPadding },
   padded: { gap: spacing.lg, paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 }));

@@ -9,17 +9,19 @@ type FooterProps = {
   primary: ReactNode;
   /** Takes a third of the width, left of `primary`. */
   secondary?: ReactNode;
-  /** Gives both buttons the same width. */
-  isEvenlySplit?: boolean;
+  /** Shares the width by the length of the labels, for two actions of equal rank. */
+  isSplitByLabel?: boolean;
 };
 
-export function Footer({ primary, secondary, isEvenlySplit = false }: FooterProps) {
+export function Footer({ primary, secondary, isSplitByLabel = false }: FooterProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}>
-      {secondary ? <View style={isEvenlySplit ? styles.main : styles.secondary}>{secondary}</View> : null}
-      <View style={styles.main}>{primary}</View>
+      {secondary ? (
+        <View style={isSplitByLabel ? styles.labelSized : styles.secondary}>{secondary}</View>
+      ) : null}
+      <View style={isSplitByLabel ? styles.labelSized : styles.main}>{primary}</View>
     </View>
   );
 }
@@ -38,4 +40,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // A minimum instead of a share, so that "Abbrechen" is not broken mid-word at large text sizes.
   secondary: { minWidth: '32%', maxWidth: '50%' },
   main: { flex: 1 },
+  labelSized: { flexGrow: 1, flexShrink: 1 },
 }));

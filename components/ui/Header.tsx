@@ -24,6 +24,8 @@ export type HeaderProps = {
 
 /** Keeps a word of 18 letters whole between the back arrow and two trailing buttons at 360 points. */
 const MAX_FONT_SCALE = 1.15;
+/** The labels of a site's scaffolds often differ only in their last word. */
+const MAX_TITLE_LINE_COUNT = 3;
 
 export function Header({ title, subtitle, onBack, onClose, trailing, progress }: HeaderProps) {
   const styles = useStyles();
@@ -40,7 +42,7 @@ export function Header({ title, subtitle, onBack, onClose, trailing, progress }:
             role="heading"
             variant="heading"
             align="center"
-            numberOfLines={2}
+            numberOfLines={MAX_TITLE_LINE_COUNT}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {title}

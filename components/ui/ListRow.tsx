@@ -23,6 +23,8 @@ type ListRowProps = RowContentProps & {
 const MIN_MAIN_WIDTH = 170;
 /** Above this text size, `value` moves under the texts for the same reason. */
 const MAX_INLINE_VALUE_FONT_SCALE = 1.15;
+/** Beside a longer title, `action` would leave a column too narrow for a German compound. */
+const MAX_TITLE_LENGTH_BESIDE_ACTION = 32;
 
 export function ListRow({
   value,
@@ -35,11 +37,13 @@ export function ListRow({
   ...contentProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const isActionBelow = !!action && contentProps.title.length > MAX_TITLE_LENGTH_BESIDE_ACTION;
   const mainStyle = [
     rowStyles.row,
     styles.main,
     !!action && styles.mainBesideAction,
     { flexBasis: MIN_MAIN_WIDTH * fontScale },
+    isActionBelow && styles.mainAboveAction,
   ];
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
   const isValueInline = fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
   container: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   main: { flexGrow: 1, flexShrink: 1 },
   mainBesideAction: { paddingRight: spacing.xs },
+  mainAboveAction: { flexBasis: '100%', paddingRight: sizes.cardPadding, paddingBottom: 0 },
   value: { maxWidth: '45%' },
   action: { paddingRight: sizes.cardPadding, paddingVertical: spacing.sm },
 });

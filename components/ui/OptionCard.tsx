@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { RadioMark } from '@/components/ui/RadioMark';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing, type Tone } from '@/constants/theme';
@@ -54,7 +55,7 @@ export function OptionCard({
           </Text>
         ) : null}
       </View>
-      <View style={[styles.radio, isSelected && [styles.selectedRadio, { borderColor: text }]]} />
+      <RadioMark isSelected={isSelected} tone={tone} />
     </Touchable>
   );
 }
@@ -74,12 +75,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The padding shrinks as the border grows, so the content does not move.
   selected: { borderWidth: 2, padding: spacing.md - 1 },
   texts: { flex: 1 },
-  radio: {
-    width: 22,
-    height: 22,
-    borderWidth: 2,
-    borderColor: colors.inputBorder,
-    borderRadius: radius.round,
-  },
-  selectedRadio: { borderWidth: 7, backgroundColor: colors.surface },
 }));

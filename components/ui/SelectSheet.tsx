@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Icon } from '@/components/ui/Icon';
+import { RadioMark } from '@/components/ui/RadioMark';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 
 export type SelectOption<Value> = { value: Value; label: string; description?: string };
@@ -40,13 +40,7 @@ export function SelectSheet<Value extends string | number | null>({
               subtitle={option.description}
               value={isSelected}
               onChange={() => selectValue(option.value)}
-              indicator={
-                <Icon
-                  name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                  size={26}
-                  color={isSelected ? 'accent' : 'inputBorder'}
-                />
-              }
+              indicator={<RadioMark isSelected={isSelected} />}
             />
           );
         })}

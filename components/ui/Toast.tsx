@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
-import { brandColors, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { hideToast, type ToastRequest } from '@/stores/feedbackStore';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
@@ -40,7 +40,7 @@ export function Toast({ request }: ToastProps) {
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <View accessible role="status" style={styles.toast}>
           <IconDisc icon={icon} tone={tone} variant="solid" size={28} />
-          <Text variant="smallMedium" color="white" style={styles.message}>
+          <Text variant="smallMedium" color="surface" style={styles.message}>
             {request.message}
           </Text>
         </View>
@@ -49,7 +49,7 @@ export function Toast({ request }: ToastProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
@@ -57,7 +57,8 @@ const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: isDark ? colors.border : brandColors.navy,
+    // The inverse of a card, so that it stands out over one in both themes.
+    backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },
   message: { flex: 1 },

@@ -1,7 +1,7 @@
 import type { auth as english } from '@/locales/en/auth';
 
 export const auth: typeof english = {
-  tagline: 'Jedes Gerüst geprüft. Jede Kontrolle belegt.',
+  tagline: 'Jedes Gerüst geprüft.\nJede Kontrolle belegt.',
   qualificationNote: 'Standfest überprüft keine Befähigung. Das ist Aufgabe des Arbeitgebers.',
   fields: {
     email: 'E-Mail-Adresse',

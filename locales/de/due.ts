@@ -16,8 +16,7 @@ export const due: typeof english = {
   },
   incomplete: {
     title: 'Fristen noch nicht geladen',
-    message:
-      'Ihre Baustellen sind noch nicht vollständig auf diesem Telefon. Ziehen Sie zum Aktualisieren nach unten.',
+    message: 'Ihre Baustellen sind noch nicht vollständig auf diesem Telefon.',
     notice: 'Einige Baustellen werden noch geladen. Ihre Fristen fehlen in dieser Liste.',
   },
 };

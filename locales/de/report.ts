@@ -4,9 +4,9 @@ export const report: typeof english = {
   export: {
     title: 'PDF exportieren',
     presets: {
-      last30Days: 'Letzte 30 Tage',
+      last30Days: '30 Tage',
       thisWeek: 'Diese Woche',
-      lastMonth: 'Letzter Monat',
+      lastMonth: 'Vormonat',
       all: 'Alles',
     },
     from: 'Von',

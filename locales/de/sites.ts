@@ -29,6 +29,7 @@ export const sites: typeof english = {
   },
   search: {
     label: 'Baustelle oder Gerüst',
+    showAll: 'Alle anzeigen',
     emptyTitle: 'Nichts gefunden',
     emptyMessage: 'Versuchen Sie einen Teil des Namens, der Adresse oder des Gerüsterstellers.',
   },

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Every scaffold checked. Every check on record.',
+  tagline: 'Every scaffold checked.\nEvery check on record.',
   qualificationNote: 'Standfest does not verify anyone’s qualification. That is the employer’s duty.',
   fields: {
     email: 'E-mail address',

@@ -14,7 +14,7 @@ export const due = {
   },
   incomplete: {
     title: 'Deadlines not loaded yet',
-    message: 'Your sites have not reached this phone in full. Pull down to try again.',
+    message: 'Your sites have not reached this phone in full.',
     notice: 'Some sites are still loading. Their deadlines are missing from this list.',
   },
 };

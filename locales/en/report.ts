@@ -1,7 +1,7 @@
 export const report = {
   export: {
     title: 'Export PDF',
-    presets: { last30Days: 'Last 30 days', thisWeek: 'This week', lastMonth: 'Last month', all: 'All' },
+    presets: { last30Days: '30 days', thisWeek: 'This week', lastMonth: 'Last month', all: 'All' },
     from: 'From',
     to: 'To',
     endBeforeStart: 'The end date must not be before the start date.',

@@ -27,6 +27,7 @@ export const sites = {
   },
   search: {
     label: 'Search sites and scaffolds',
+    showAll: 'Show all',
     emptyTitle: 'Nothing found',
     emptyMessage: 'Try part of a name, an address or an erector.',
   },
