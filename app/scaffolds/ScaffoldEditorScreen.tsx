@@ -19,12 +19,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { MAX_SCAFFOLD_COUNT } from '@/domain/limits';
 import type { ScaffoldOverview, SiteOverview } from '@/domain/overview';
 import { pickChangedFields } from '@/domain/recordBuilders';
-import {
-  getScaffoldFormDefaults,
-  type ScaffoldFormInput,
-  type ScaffoldFormOutput,
-  scaffoldFormSchema,
-} from '@/domain/scaffoldForm';
+import { getScaffoldFormDefaults, type ScaffoldFormOutput, scaffoldFormSchema } from '@/domain/scaffoldForm';
 import { isSameConfiguration } from '@/domain/scaffoldStatus';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';

@@ -12,7 +12,7 @@ import { Footer } from '@/components/ui/Footer';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
-import { type EventFormInput, type EventFormOutput, eventFormSchema } from '@/domain/eventForm';
+import { type EventFormOutput, eventFormSchema } from '@/domain/eventForm';
 import type { SiteOverview } from '@/domain/overview';
 import { isStanding, sortScaffolds } from '@/domain/siteSummary';
 import { useAction } from '@/hooks/useAction';
