@@ -10,6 +10,7 @@ import {
 import { listDates } from './calendarDate';
 import { buildCheckCalendar, type CheckCalendarInput, getMonthRange, splitIntoWeeks } from './checkCalendar';
 import type { InspectionHeader } from './overview';
+import { applySiteEdit } from './recordBuilders';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = ['2027-01-11', '2027-01-12', '2027-01-13', '2027-01-14'];
 const RELEASE = makeRelease('2027-01-08', '2027-01-31');
@@ -86,6 +87,108 @@ test('keeps the missed days of a release from before the edited one', () => {
   const inspections = [RELEASE, makeRelease(WEDNESDAY, '2027-01-31')];
   const scaffold = makeScaffold({ scaffold_class: 4 });
   expect(listStates({ inspections, scaffold })).toEqual(['missed', 'missed', 'not_required', 'not_required']);
+});
+
+describe('a dated change of the configuration', () => {
+  const original = RELEASE.configuration;
+  const widened = { ...original, width_class: 'W09' } as const;
+
+  test('keeps the missed days before it', () => {
+    const configuration_changes = [{ changed_on: WEDNESDAY, previous: original }];
+    const scaffold = makeScaffold({ ...widened, configuration_changes });
+    expect(listStates({ scaffold })).toEqual(['missed', 'missed', 'not_required', 'not_required']);
+  });
+
+  test('keeps the missed days before it when a new release follows on the same day', () => {
+    const configuration_changes = [{ changed_on: WEDNESDAY, previous: original }];
+    const scaffold = makeScaffold({ ...widened, configuration_changes });
+    const inspections = [RELEASE, makeRelease(WEDNESDAY, '2027-01-31', { configuration: widened })];
+    expect(listStates({ scaffold, inspections })).toEqual(['missed', 'missed', 'missed', 'missed']);
+  });
+
+  test('requires no check until it is changed back', () => {
+    const configuration_changes = [
+      { changed_on: TUESDAY, previous: original },
+      { changed_on: THURSDAY, previous: widened },
+    ];
+    const scaffold = makeScaffold({ configuration_changes });
+    expect(listStates({ scaffold })).toEqual(['missed', 'not_required', 'not_required', 'missed']);
+  });
+
+  test('outranks a later inspection from a phone that did not know of it', () => {
+    const configuration_changes = [{ changed_on: TUESDAY, previous: original }];
+    const scaffold = makeScaffold({ ...widened, configuration_changes });
+    const inspections = [RELEASE, makeRelease(THURSDAY, '2027-01-31')];
+    expect(listStates({ scaffold, inspections })).toEqual([
+      'missed',
+      'not_required',
+      'not_required',
+      'not_required',
+    ]);
+  });
+
+  test('leaves the days before an earlier undated edit as they were', () => {
+    const configuration_changes = [{ changed_on: '2027-01-15', previous: widened }];
+    const scaffold = makeScaffold({ width_class: 'W12', configuration_changes });
+    const inspections = [RELEASE, makeRelease(WEDNESDAY, '2027-01-31')];
+    expect(listStates({ scaffold, inspections })).toEqual([
+      'missed',
+      'missed',
+      'not_required',
+      'not_required',
+    ]);
+  });
+});
+
+describe("a dated change of the site's rules", () => {
+  const active = { working_weekdays: [1, 2, 3, 4, 5], federal_state: null, archived: false };
+  const archived = { ...active, archived: true };
+
+  test('requires no check in any of several archived periods', () => {
+    const rule_changes = [
+      { changed_on: MONDAY, previous: active },
+      { changed_on: TUESDAY, previous: archived },
+      { changed_on: WEDNESDAY, previous: active },
+      { changed_on: THURSDAY, previous: archived },
+    ];
+    const site = makeSite({ rule_changes });
+    expect(listStates({ site })).toEqual(['not_required', 'missed', 'not_required', 'missed']);
+  });
+
+  test('keeps a missed day of a weekday that was removed later', () => {
+    const site = makeSite({
+      working_weekdays: [4],
+      rule_changes: [{ changed_on: TUESDAY, previous: active }],
+    });
+    expect(listStates({ site })).toEqual(['missed', 'not_required', 'not_required', 'missed']);
+  });
+
+  test('requires no past check on a weekday that was added later', () => {
+    const previous = { ...active, working_weekdays: [4] };
+    const site = makeSite({ rule_changes: [{ changed_on: WEDNESDAY, previous }] });
+    expect(listStates({ site })).toEqual(['not_required', 'not_required', 'missed', 'missed']);
+  });
+
+  test('keeps a missed day that is a holiday only in the federal state chosen later', () => {
+    const epiphany = '2027-01-06';
+    const site = makeSite({ federal_state: 'BY', rule_changes: [{ changed_on: MONDAY, previous: active }] });
+    const history = { inspections: [makeRelease('2027-01-04', '2027-01-31')], defects: [], events: [] };
+    const input = { ...history, site, scaffold: makeScaffold(), today: TUESDAY };
+    expect(buildCheckCalendar(input, epiphany, epiphany)).toMatchObject([{ state: 'missed' }]);
+  });
+});
+
+test('judges a site and a scaffold that were stored without changes by their current values', () => {
+  const site = makeSite({ rule_changes: undefined });
+  const scaffold = makeScaffold({ configuration_changes: undefined });
+  expect(listStates({ site, scaffold })).toEqual(['missed', 'missed', 'missed', 'missed']);
+});
+
+test('keeps the archived period of a site that was stored without changes and then restored', () => {
+  const stored = makeSite({ archived: true, archived_at: `${TUESDAY}T15:00:00Z`, rule_changes: undefined });
+  const edit = { client_id: 'edit', archived: false, edited_on: THURSDAY };
+  const site = applySiteEdit(stored, edit, `${THURSDAY}T10:00:00Z`);
+  expect(listStates({ site })).toEqual(['missed', 'not_required', 'not_required', 'missed']);
 });
 
 test('ignores a check that the server refused', () => {

@@ -1,9 +1,10 @@
 import type { CalendarDate, Defect, ScaffoldEvent, Site, Stored } from '@/types/records';
 
 import { addDays, addMonths, getInstantDate, getIsoWeekday, listDates } from './calendarDate';
+import { getConfigurationAtEndOfDay, getRulesAtEndOfDay } from './datedChanges';
 import type { InspectionHeader, ScaffoldFields } from './overview';
 import { deriveScaffoldStatus, isVoidRelease } from './scaffoldStatus';
-import { isWorkingDay, type WorkingDayRules } from './workingDays';
+import { isWorkingDay } from './workingDays';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -20,7 +21,7 @@ export interface CheckHistory<Row extends InspectionHeader = InspectionHeader> {
 }
 
 export interface CheckCalendarInput<Row extends InspectionHeader> extends CheckHistory<Row> {
-  site: WorkingDayRules & Pick<Site, 'archived_at'>;
+  site: Site;
   scaffold: ScaffoldFields;
   today: CalendarDate;
 }
@@ -29,6 +30,7 @@ export interface CheckDay<Row extends InspectionHeader = InspectionHeader> {
   date: CalendarDate;
   state: CheckDayState;
   isWorkingDay: boolean;
+  isSiteArchived: boolean;
   /** Oldest first, without those that the server refused. */
   checks: Stored<Row>[];
   unusedEvent: Stored<ScaffoldEvent> | null;
@@ -40,8 +42,7 @@ function wasReleasedAtEndOfDay(input: CheckCalendarInput<InspectionHeader>, date
   const { status } = deriveScaffoldStatus({
     today: date,
     dismantled: scaffold.dismantled_on !== null && scaffold.dismantled_on <= date,
-    // Edits are undated, so no day of a release that an edit ended can be proven to be missed.
-    configuration: inspections.find((row) => row.performed_on > date)?.configuration ?? scaffold,
+    configuration: getConfigurationAtEndOfDay(scaffold, inspections, date),
     inspections: inspections.filter((row) => row.performed_on <= date),
     defects: input.defects.filter((defect) => getInstantDate(defect.created_at) <= date),
     events: input.events.filter((event) => event.occurred_on <= date),
@@ -56,10 +57,8 @@ function deriveDayState(
   if (day.checks.some((check) => check.result === 'defects')) return 'defect';
   if (day.checks.length > 0) return 'checked';
   if (day.unusedEvent) return 'unused';
-  if (day.date > input.today || !day.isWorkingDay || !wasReleasedAtEndOfDay(input, day.date))
-    return 'not_required';
-  const { archived_at } = input.site;
-  if (archived_at !== null && day.date >= getInstantDate(archived_at)) return 'not_required';
+  if (day.date > input.today || !day.isWorkingDay || day.isSiteArchived) return 'not_required';
+  if (!wasReleasedAtEndOfDay(input, day.date)) return 'not_required';
   return day.date < input.today ? 'missed' : 'due';
 }
 
@@ -74,9 +73,11 @@ export function buildCheckCalendar<Row extends InspectionHeader>(
     (event) => event.kind === 'unused_today' && event.sync_state !== 'failed',
   );
   return listDates(from, to).map((date) => {
+    const rules = getRulesAtEndOfDay(input.site, date);
     const day = {
       date,
-      isWorkingDay: isWorkingDay(date, input.site),
+      isWorkingDay: isWorkingDay(date, rules),
+      isSiteArchived: rules.archived,
       checks: checks.filter((check) => check.performed_on === date),
       unusedEvent: unusedEvents.find((event) => event.occurred_on === date) ?? null,
     };

@@ -11,10 +11,15 @@ import type {
   PhotoDeclaration,
   Profile,
   Scaffold,
+  ScaffoldEdit,
   ScaffoldEvent,
   Site,
   SiteEdit,
 } from '@/types/records';
+
+import { getInstantDate } from './calendarDate';
+import { appendChange, getRuleChanges, getSiteRules, isSameSiteRules } from './datedChanges';
+import { getConfiguration, isSameConfiguration } from './scaffoldStatus';
 
 // These functions predict the record that the server stores for a request, so that the phone can show it offline.
 
@@ -35,6 +40,7 @@ export function buildSite({ client_id, ...fields }: NewSite, author: Author, cre
     owner_id: author.id,
     archived: false,
     archived_at: null,
+    rule_changes: [],
     members: [
       {
         user_id: author.id,
@@ -63,6 +69,7 @@ export function buildScaffold({ client_id, ...fields }: NewScaffold, createdAt: 
     dismantled_on: null,
     state: 'erected_not_released',
     valid_until: null,
+    configuration_changes: [],
     updated_at: createdAt,
   };
 }
@@ -161,8 +168,22 @@ export function applyEdit<Row extends object>(
 }
 
 export function applySiteEdit(site: Site, edit: SiteEdit, editedAt: string): Site {
-  const edited = applyEdit(site, edit);
-  return { ...edited, archived_at: edited.archived ? (site.archived_at ?? editedAt) : null };
+  const { edited_on = getInstantDate(editedAt), ...fields } = edit;
+  const edited = applyEdit(site, fields);
+  if (isSameSiteRules(site, edited)) return edited;
+  return {
+    ...edited,
+    archived_at: edited.archived ? (site.archived_at ?? editedAt) : null,
+    rule_changes: appendChange(getRuleChanges(site), { changed_on: edited_on, previous: getSiteRules(site) }),
+  };
+}
+
+export function applyScaffoldEdit(scaffold: Scaffold, edit: ScaffoldEdit, editedAt: string): Scaffold {
+  const { edited_on = getInstantDate(editedAt), ...fields } = edit;
+  const edited = applyEdit(scaffold, fields);
+  if (isSameConfiguration(scaffold, edited)) return edited;
+  const change = { changed_on: edited_on, previous: getConfiguration(scaffold) };
+  return { ...edited, configuration_changes: appendChange(scaffold.configuration_changes ?? [], change) };
 }
 
 /** Returns the fields of `values` that differ from `record`, which is all that an edit carries. */

@@ -3,6 +3,7 @@ import {
   makeDefect,
   makeEvent,
   makeRelease,
+  makeScaffold,
   makeScaffoldRecords,
   makeSiteOverview,
 } from '@/dev/testing/recordFactories';
@@ -13,12 +14,12 @@ import { buildScaffoldReport, type ReportRecords, type ScaffoldReport } from './
 const RANGE = { from: '2027-01-11', to: '2027-01-13' };
 const TODAY = '2027-01-20';
 
-function buildReport(fields: Partial<ReportRecords>): ScaffoldReport {
+function buildReport(fields: Partial<ReportRecords>, scaffold = makeScaffold()): ScaffoldReport {
   const records = { inspections: [], defects: [], events: [], ...fields };
   const {
     site,
     scaffolds: [overview],
-  } = makeSiteOverview(TODAY, [makeScaffoldRecords(null, records)]);
+  } = makeSiteOverview(TODAY, [makeScaffoldRecords(null, { ...records, scaffold })]);
   if (!overview) throw new Error('the site overview has no scaffold');
   return buildScaffoldReport({ ...records, site, overview, range: RANGE, today: TODAY });
 }
@@ -56,8 +57,40 @@ describe('the release when the range began', () => {
     );
   });
 
+  test.each([
+    ['2027-01-10', 'changed'],
+    ['2027-01-11', 'in_force'],
+  ])('with a change of the configuration on %s is %s', (changed_on, expected) => {
+    const configuration_changes = [{ changed_on, previous: release.configuration }];
+    const scaffold = makeScaffold({ width_class: 'W09', configuration_changes });
+
+    expect(buildReport({ inspections: [release] }, scaffold).openingRelease?.state).toBe(expected);
+  });
+
   test('is never one that the server rejected', () => {
     expect(buildReport({ inspections: [{ ...release, sync_state: 'failed' }] }).openingRelease).toBeNull();
+  });
+});
+
+describe('the changes of the configuration', () => {
+  const original = { scaffold_class: 3, load_kn_m2: 2, width_class: null };
+  const widened = { ...original, width_class: 'W09' } as const;
+
+  test('are those of the range, each with the values that it led to', () => {
+    const configuration_changes = [
+      { changed_on: '2027-01-12', previous: original },
+      { changed_on: '2027-01-14', previous: widened },
+    ];
+
+    expect(buildReport({}, makeScaffold({ configuration_changes })).configurationChanges).toEqual([
+      { changed_on: '2027-01-12', previous: original, next: widened },
+    ]);
+  });
+
+  test('leave out one that was undone on the same day', () => {
+    const configuration_changes = [{ changed_on: '2027-01-12', previous: original }];
+
+    expect(buildReport({}, makeScaffold({ configuration_changes })).configurationChanges).toEqual([]);
   });
 });
 

@@ -1,7 +1,16 @@
-import type { CalendarDate, Defect, Inspection, ScaffoldEvent, Site, Stored } from '@/types/records';
+import type {
+  CalendarDate,
+  Configuration,
+  Defect,
+  Inspection,
+  ScaffoldEvent,
+  Site,
+  Stored,
+} from '@/types/records';
 
-import { getInstantDate } from './calendarDate';
+import { addDays, getInstantDate } from './calendarDate';
 import { buildCheckCalendar } from './checkCalendar';
+import { getConfigurationAtEndOfDay, listConfigurationTransitions, type Transition } from './datedChanges';
 import type { InspectionHeader, ScaffoldOverview } from './overview';
 import { type DateRange, isInRange } from './reportRange';
 import {
@@ -24,7 +33,7 @@ export interface ReportRecords {
 export interface OpeningRelease {
   /** The last qualified inspection before the range. */
   inspection: Stored<InspectionHeader>;
-  /** `changed`: an edit of the configuration ended the release. Edits are undated, so the day is unknown. */
+  /** `changed`: an edit of the configuration ended the release, before the range or on an unknown day. */
   state: 'in_force' | 'changed' | 'blocked' | 'expired' | 'not_released';
 }
 
@@ -37,6 +46,7 @@ export type DailyEntry = { date: CalendarDate } & (
 export interface ScaffoldReport {
   overview: ScaffoldOverview;
   openingRelease: OpeningRelease | null;
+  configurationChanges: Transition<Configuration>[];
   qualifiedInspections: Stored<Inspection>[];
   dailyEntries: DailyEntry[];
   /** The blocking events of the range, and those that block today. */
@@ -71,8 +81,8 @@ function findOpeningRelease(input: ScaffoldReportInput): OpeningRelease | null {
   );
   if (blocks.defects.length + blocks.events.length > 0) return { inspection, state: 'blocked' };
 
-  const nextConfiguration = inspections.find((row) => row.performed_on >= from)?.configuration ?? scaffold;
-  const isUnchanged = isSameConfiguration(inspection.configuration, nextConfiguration);
+  const configuration = getConfigurationAtEndOfDay(scaffold, inspections, addDays(from, -1));
+  const isUnchanged = isSameConfiguration(inspection.configuration, configuration);
   return { inspection, state: isUnchanged ? 'in_force' : 'changed' };
 }
 
@@ -113,6 +123,9 @@ export function buildScaffoldReport(input: ScaffoldReportInput): ScaffoldReport 
   return {
     overview,
     openingRelease: findOpeningRelease(input),
+    configurationChanges: listConfigurationTransitions(overview.scaffold).filter((change) =>
+      isInRange(change.changed_on, range),
+    ),
     qualifiedInspections: input.inspections.filter(
       (row) => row.kind === 'qualified' && isInRange(row.performed_on, range),
     ),

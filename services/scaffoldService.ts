@@ -21,14 +21,15 @@ export async function createScaffold(
 export async function editScaffold(
   account: Account,
   scaffoldId: string,
-  changes: Omit<ScaffoldEdit, 'client_id'>,
+  changes: Omit<ScaffoldEdit, 'client_id' | 'edited_on'>,
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
   await enqueueMutations(account, async (transaction) => {
     const { site_id, scaffold_class, load_kn_m2 } = await getRecord(transaction, 'scaffolds', scaffoldId);
     // Class and load are sent together: two members' separate edits could merge into a load above its class.
     const load = 'scaffold_class' in changes || 'load_kn_m2' in changes ? { scaffold_class, load_kn_m2 } : {};
-    const body = { client_id: account.services.createUuid(), ...load, ...changes };
+    const edited_on = await readToday(transaction, account);
+    const body = { client_id: account.services.createUuid(), edited_on, ...load, ...changes };
     return [{ kind: 'edit_scaffold', siteId: site_id, recordId: scaffoldId, body }];
   });
 }

@@ -4,6 +4,7 @@ import { type Account, commitChange } from './account';
 import { readPullState } from './database/pullState';
 import { deleteSite } from './database/siteRecords';
 import { enqueueMutations } from './outboxService';
+import { readToday } from './overviewService';
 import { removeUnreferencedPhotos } from './photoCleanup';
 
 /** Resolves to the new site's id. */
@@ -20,11 +21,14 @@ export async function createSite(account: Account, fields: Omit<NewSite, 'client
 export async function editSite(
   account: Account,
   siteId: string,
-  changes: Omit<SiteEdit, 'client_id'>,
+  changes: Omit<SiteEdit, 'client_id' | 'edited_on'>,
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  const body = { client_id: account.services.createUuid(), ...changes };
-  await enqueueMutations(account, () => [{ kind: 'edit_site', siteId, recordId: siteId, body }]);
+  await enqueueMutations(account, async (transaction) => {
+    const edited_on = await readToday(transaction, account);
+    const body = { client_id: account.services.createUuid(), edited_on, ...changes };
+    return [{ kind: 'edit_site', siteId, recordId: siteId, body }];
+  });
 }
 
 /** Deletes this phone's copy of a site that the server no longer gives the account. Rejects for any other site. */

@@ -35,6 +35,7 @@ export type ScaffoldState = Schemas['ScaffoldState'];
 export type Site = Schemas['Site'];
 export type SiteEdit = Schemas['SiteEdit'];
 export type SiteMember = Schemas['SiteMember'];
+export type SiteRules = Schemas['SiteRules'];
 export type SyncPage = Schemas['SyncPage'];
 export type TemplateItem = Schemas['TemplateItem'];
 export type FederalState = NonNullable<Schemas['FederalState']>;

@@ -5,6 +5,7 @@ import { buildScaffoldLink } from '@/domain/appLinks';
 import { addScaffold, checkScaffold, releaseScaffold } from '@/dev/testing/accountActions';
 import { createTestDevice, renderApp } from '@/dev/testing/renderApp';
 import { reportEvent } from '@/services/eventService';
+import { editSite } from '@/services/siteService';
 
 /** Released and checked on Thursday 28 January, not in use on Friday, and opened on Tuesday 2 February. */
 async function openScaffold() {
@@ -44,4 +45,20 @@ test('shows who checked for which company on a day of the previous month', async
 test('offers no month after the current one', async () => {
   await fireEventAsync.press(await openScaffold());
   expect(await screen.findByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
+test('says that a restored site was archived on a day without a check', async () => {
+  const phone = await createTestDevice();
+  const { account, services } = phone;
+  const { siteId, scaffoldId } = await addScaffold(account);
+  await releaseScaffold(account, scaffoldId);
+  await editSite(account, siteId, { archived: true });
+  services.clock.set('2027-01-13T07:15+01:00');
+  await editSite(account, siteId, { archived: false });
+  await renderApp(phone, buildScaffoldLink(scaffoldId));
+  await fireEventAsync.press(await screen.findByRole('button', { name: /^Check calendar, / }));
+
+  await pressControl('Tuesday, 12.01.2027: No check required', 'radio');
+
+  expect(screen.getByText('The site was archived.')).toBeOnTheScreen();
 });

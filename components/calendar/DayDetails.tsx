@@ -19,6 +19,7 @@ export function DayDetails({ day }: { day: CheckDay }) {
   function getExplanation(): string {
     if (day.unusedEvent) return t('calendar.explanation.unused', { name: day.unusedEvent.reporter_name });
     if (day.state === 'missed' || day.state === 'due') return t(`calendar.explanation.${day.state}`);
+    if (day.isSiteArchived) return t('calendar.explanation.archived');
     return t(day.isWorkingDay ? 'calendar.explanation.notReleased' : 'calendar.explanation.noWorkingDay');
   }
 

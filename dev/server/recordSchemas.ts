@@ -49,6 +49,7 @@ export const newSiteSchema: z.ZodType<Schemas['NewSite']> = siteFields.extend({ 
 
 export const siteEditSchema: z.ZodType<Schemas['SiteEdit']> = siteFields.partial().extend({
   client_id: uuid,
+  edited_on: calendarDate.optional(),
   archived: z.boolean().optional(),
   daily_template: z
     .array(z.object({ key: questionKey, text: createTextSchema(MAX_NAME_LENGTH).nullable() }))
@@ -83,7 +84,7 @@ export const newScaffoldSchema: z.ZodType<Schemas['NewScaffold']> = scaffoldFiel
 
 export const scaffoldEditSchema: z.ZodType<Schemas['ScaffoldEdit']> = scaffoldFields
   .partial()
-  .extend({ client_id: uuid });
+  .extend({ client_id: uuid, edited_on: calendarDate.optional() });
 
 export const dismantlingSchema: z.ZodType<Schemas['Dismantling']> = z.strictObject({
   client_id: uuid,

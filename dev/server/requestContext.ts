@@ -1,10 +1,14 @@
 import type { z } from 'zod';
 
+import { addMonths, toCalendarDate } from '@/domain/calendarDate';
 import { MAX_CLOCK_OFFSET_MS } from '@/domain/limits';
+import type { CalendarDate } from '@/types/records';
 
 import { createValidationError, HttpError, type FieldErrorCode, type FieldErrors } from './httpError';
 import type { OperationId, PathParameters, ResponseBody, SuccessStatus } from './operations';
 import type { ServerState, Session } from './serverState';
+
+const MAX_EDIT_AGE_MONTHS = 3;
 
 export interface RequestContext<Id extends OperationId = OperationId> {
   state: ServerState;
@@ -54,6 +58,14 @@ export function correctInstant({ now, deviceTime }: RequestContext, instant: str
   const offsetMs = now.getTime() - deviceTime.getTime();
   const shiftMs = Math.abs(offsetMs) > MAX_CLOCK_OFFSET_MS ? offsetMs : 0;
   return new Date(Math.min(Date.parse(instant) + shiftMs, now.getTime())).toISOString();
+}
+
+/** Returns the date from which an edit applies. See `EditDate` in the contract. */
+export function resolveEditDate({ now }: RequestContext, editedOn: CalendarDate | undefined): CalendarDate {
+  const receivedOn = toCalendarDate(now);
+  if (editedOn === undefined || editedOn > receivedOn) return receivedOn;
+  const earliestDate = addMonths(receivedOn, -MAX_EDIT_AGE_MONTHS);
+  return editedOn < earliestDate ? earliestDate : editedOn;
 }
 
 export function createConflictError(clientId: string): HttpError {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildScaffoldLink, DUE_LINK } from '@/domain/appLinks';
 import { getDailyQuestions } from '@/domain/checklists';
 import type { Answer } from '@/types/records';
@@ -80,4 +82,24 @@ test('accessibility: check calendar', async ({ api, openPhone, setTime, t, langu
   await page.getByRole('radio', { name: '11.03.2027' }).click();
   await expect(page.getByText(t('calendar.explanation.missed'))).toBeVisible();
   await captureScreen(page, 'calendar-missed-day');
+});
+
+test('accessibility: check calendar of a restored site', async ({ api, openPhone, setTime, t }) => {
+  await setTime('2027-03-01T06:40+01:00');
+  const account = await api.createAccount();
+  const site = await account.createSite({ working_weekdays: [1, 2, 3, 4, 5] });
+  const scaffold = await account.createScaffold(site);
+  await account.releaseScaffold(scaffold, { next_deadline: '2027-03-31' });
+  const path = { site_id: site.id };
+  await setTime('2027-03-03T16:00+01:00');
+  await account.client.call('editSite', { path, body: { client_id: randomUUID(), archived: true } });
+  await setTime('2027-03-15T06:40+01:00');
+  await account.client.call('editSite', { path, body: { client_id: randomUUID(), archived: false } });
+
+  const { page } = await openPhone({ account, settings: { initialUrl: buildScaffoldLink(scaffold.id) } });
+  await page.getByRole('button', { name: t('calendar.title') }).click();
+  await expect(page.getByText(t('calendar.count.missed', { dayCount: 2 }))).toBeVisible();
+  await page.getByRole('radio', { name: '10.03.2027' }).click();
+  await expect(page.getByText(t('calendar.explanation.archived'))).toBeVisible();
+  await captureScreen(page, 'calendar-archived-day');
 });

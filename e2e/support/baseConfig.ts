@@ -16,6 +16,10 @@ import {
   SERVER_URL,
 } from './environment';
 
+const TIME_ZONE = 'Europe/Berlin';
+// The tests and the in-memory server derive dates in this process.
+process.env.TZ = TIME_ZONE;
+
 /** Covers a first run, which compiles the server and fills Metro's cache. */
 const STARTUP_TIMEOUT_MS = 600_000;
 
@@ -35,7 +39,7 @@ export const baseConfig = defineConfig({
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: SCREEN_HEIGHT },
     locale: LOCALES.en,
-    timezoneId: 'Europe/Berlin',
+    timezoneId: TIME_ZONE,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },

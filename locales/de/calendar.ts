@@ -29,6 +29,7 @@ export const calendar: typeof english = {
     missed: 'Das Gerüst war freigegeben, eine Kontrolle wurde nicht erfasst.',
     due: 'Kontrollieren Sie das Gerüst vor Arbeitsbeginn.',
     notReleased: 'Das Gerüst war nicht freigegeben, oder die Freigabe endete vorzeitig.',
+    archived: 'Die Baustelle war archiviert.',
     noWorkingDay: 'Kein Arbeitstag auf dieser Baustelle.',
   },
 };

@@ -47,6 +47,8 @@ export const report: typeof english = {
   generatedBy: 'Erstellt von',
   lastSync: 'Letzter Abgleich mit dem Server',
   workingDays: 'Arbeitstage',
+  initialWorkingDays: 'Arbeitstage zu Beginn des Zeitraums',
+  noWorkingDays: 'Keine: Baustelle archiviert',
   nationalHolidays: 'ohne bundesweite Feiertage',
   stateHolidays: 'ohne Feiertage ({{state}})',
   noInspections: 'Keine Prüfungen im Zeitraum',
@@ -91,12 +93,15 @@ export const report: typeof english = {
     inspector: 'Kontrolliert von',
     result: 'Ergebnis',
     event: 'Ereignis',
+    previous: 'Vorher',
+    next: 'Ab diesem Tag',
   },
   summary: {
     scaffolds: 'Gerüste und ihr Status am {{date}}',
     noScaffolds: 'Auf dieser Baustelle ist kein Gerüst erfasst.',
     openDefects: 'Offene Mängel',
     noOpenDefects: 'Es ist kein Mangel offen.',
+    ruleChanges: 'Änderungen der Arbeitstage',
   },
   notes: {
     title: 'Hinweise',
@@ -117,6 +122,8 @@ export const report: typeof english = {
     dismantledOn: 'Abgebaut am',
     currentStatus: 'Aktueller Status',
     currentConditions: 'Auflagen der aktuellen Freigabe',
+    configurationChanges: 'Änderungen der Gerüstklassen',
+    releaseScope: 'Eine Freigabe gilt nur, solange das Gerüst die geprüften Klassen hat.',
   },
   opening: {
     title: 'Freigabe zu Beginn des Zeitraums',

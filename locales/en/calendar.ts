@@ -27,6 +27,7 @@ export const calendar = {
     missed: 'The scaffold was released, and no check was recorded.',
     due: 'Check the scaffold before work starts.',
     notReleased: 'The scaffold was not released, or its release ended early.',
+    archived: 'The site was archived.',
     noWorkingDay: 'Not a working day on this site.',
   },
 };

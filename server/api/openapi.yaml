@@ -14,6 +14,10 @@ info:
     shifts the instants in the body by the difference. No stored instant is later than the time of arrival. Instants
     have millisecond precision. Calendar dates are `YYYY-MM-DD`.
 
+    **Dated changes.** An edit of a site's rules or a scaffold's configuration appends the values that it replaces to
+    `rule_changes` or `configuration_changes`, under its `edited_on`. The dates ascend strictly: an edit that is not
+    dated after the last change merges into that change.
+
     **Access.** A non-member gets 404, a member without the right 403. Only a missing, expired or revoked token, and
     a failed login, get 401.
 
@@ -650,6 +654,12 @@ components:
   schemas:
     Uuid: { type: string, format: uuid }
     CalendarDate: { type: string, format: date }
+    EditDate:
+      type: string
+      format: date
+      description: |
+        The device's date when the edit was saved. The default and the upper limit is the date of arrival in Germany,
+        and the lower limit is 3 months before it. A date beyond a limit counts as that limit.
     Instant: { type: string, format: date-time }
     Name: { type: string, minLength: 1, maxLength: 200 }
     Text: { type: string, minLength: 1, maxLength: 4000 }
@@ -889,8 +899,27 @@ components:
         owner_id: { $ref: '#/components/schemas/Uuid' }
         archived: { type: boolean }
         archived_at: { $ref: '#/components/schemas/NullableInstant' }
+        rule_changes:
+          type: array
+          description: Oldest first. Always sent, but missing from a copy that a phone stored from an older server.
+          items: { $ref: '#/components/schemas/RuleChange' }
         members: { type: array, items: { $ref: '#/components/schemas/SiteMember' } }
         created_at: { $ref: '#/components/schemas/Instant' }
+    SiteRules:
+      type: object
+      description: The fields of a site that decide whether a day needs a daily check.
+      required: [working_weekdays, federal_state, archived]
+      properties:
+        working_weekdays: { $ref: '#/components/schemas/WorkingWeekdays' }
+        federal_state: { $ref: '#/components/schemas/FederalState' }
+        archived: { type: boolean }
+    RuleChange:
+      type: object
+      description: '`previous` applied until the day before `changed_on`.'
+      required: [changed_on, previous]
+      properties:
+        changed_on: { $ref: '#/components/schemas/CalendarDate' }
+        previous: { $ref: '#/components/schemas/SiteRules' }
     NewSite:
       type: object
       additionalProperties: false
@@ -917,6 +946,7 @@ components:
         federal_state: { $ref: '#/components/schemas/FederalState' }
         daily_template: { $ref: '#/components/schemas/DailyTemplate' }
         archived: { type: boolean }
+        edited_on: { $ref: '#/components/schemas/EditDate' }
     SiteReply:
       allOf:
         - { $ref: '#/components/schemas/Site' }
@@ -997,6 +1027,10 @@ components:
         dismantled_on: { $ref: '#/components/schemas/NullableDate' }
         state: { $ref: '#/components/schemas/ScaffoldState' }
         valid_until: { $ref: '#/components/schemas/NullableDate' }
+        configuration_changes:
+          type: array
+          description: Oldest first. Always sent, but missing from a copy that a phone stored from an older server.
+          items: { $ref: '#/components/schemas/ConfigurationChange' }
         updated_at: { $ref: '#/components/schemas/Instant' }
     NewScaffold:
       type: object
@@ -1033,6 +1067,7 @@ components:
         erector_phone: { $ref: '#/components/schemas/NullableName' }
         usage_restrictions: { $ref: '#/components/schemas/NullableText' }
         erected_on: { $ref: '#/components/schemas/CalendarDate' }
+        edited_on: { $ref: '#/components/schemas/EditDate' }
     Dismantling:
       type: object
       additionalProperties: false
@@ -1051,6 +1086,13 @@ components:
         scaffold_class: { $ref: '#/components/schemas/ScaffoldClass' }
         load_kn_m2: { $ref: '#/components/schemas/Load' }
         width_class: { $ref: '#/components/schemas/WidthClass' }
+    ConfigurationChange:
+      type: object
+      description: '`previous` applied until the day before `changed_on`.'
+      required: [changed_on, previous]
+      properties:
+        changed_on: { $ref: '#/components/schemas/CalendarDate' }
+        previous: { $ref: '#/components/schemas/Configuration' }
     Answer:
       type: object
       description: |

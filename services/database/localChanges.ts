@@ -4,6 +4,7 @@ import type { Predecessor } from '@/domain/overview';
 import {
   applyClosing,
   applyEdit,
+  applyScaffoldEdit,
   applySiteEdit,
   type Author,
   buildDefect,
@@ -96,6 +97,7 @@ async function applyEntry(
     case 'create_scaffold':
       return createRecord('scaffolds', buildScaffold(mutation.body, createdAt));
     case 'edit_scaffold':
+      return changeRecord('scaffolds', (scaffold) => applyScaffoldEdit(scaffold, mutation.body, createdAt));
     case 'dismantle_scaffold':
       return changeRecord('scaffolds', (scaffold) => applyEdit(scaffold, mutation.body));
     case 'create_inspection':

@@ -12,6 +12,7 @@ import { renderDailyChecks } from './renderDailyChecks';
 import { renderDefect, renderEventTables } from './renderFindings';
 import { renderQualifiedInspection } from './renderQualifiedInspection';
 import { renderStatus, renderValidUntil } from './renderStatus';
+import { renderTransitionTables } from './renderTransitions';
 import { renderBlocks, renderDetail, renderField, renderSyncMark, type ReportContext } from './reportParts';
 
 const MAX_REPEATED_LABEL_LENGTH = 30;
@@ -71,6 +72,13 @@ function renderScaffoldData(t: TFunction, { overview, openingRelease }: Scaffold
   </table>`;
 }
 
+function renderConfigurationChanges(t: TFunction, { configurationChanges }: ScaffoldReport): HtmlValue[] {
+  return renderTransitionTables(t, configurationChanges, formatConfiguration).map((table, index) => [
+    index === 0 && renderDetail(t('report.scaffold.releaseScope')),
+    table,
+  ]);
+}
+
 export function renderScaffoldSection(
   context: ReportContext,
   report: ScaffoldReport,
@@ -81,6 +89,10 @@ export function renderScaffoldSection(
   const { scaffold } = report.overview;
   const shortLabel = truncateText(scaffold.label, MAX_REPEATED_LABEL_LENGTH);
   const parts = [
+    {
+      title: t('report.scaffold.configurationChanges'),
+      blocks: renderConfigurationChanges(t, report),
+    },
     {
       title: t('report.qualified.title'),
       blocks: report.qualifiedInspections.map((row) => renderQualifiedInspection(context, row)),

@@ -1,5 +1,10 @@
+import type { TFunction } from 'i18next';
+
+import { getRulesAtEndOfDay, listRuleTransitions, type Transition } from '@/domain/datedChanges';
+import { isInRange } from '@/domain/reportRange';
 import { countDailyEntries, hasInspections, type ScaffoldReport } from '@/domain/scaffoldReport';
 import { isSyncStale } from '@/domain/statusExplanation';
+import type { SiteRules } from '@/types/records';
 import { formatDate, formatInstantDate, formatWeekday } from '@/utils/formatDate';
 import { formatScaffoldPlacement } from '@/utils/formatScaffold';
 import { joinDetails } from '@/utils/formatText';
@@ -8,6 +13,7 @@ import { EMPTY_VALUE, formatRange, formatZonedDateTime } from './formatRecord';
 import { html, type Html, type HtmlValue, truncateText } from './html';
 import { renderBrand } from './printDocument';
 import { renderDefectColor, renderStatus, renderValidUntil } from './renderStatus';
+import { renderTransitionTables } from './renderTransitions';
 import type { SiteReport } from './reportData';
 import {
   renderBlocks,
@@ -24,12 +30,36 @@ const MAX_PLACEMENT_LENGTH = 70;
 const MAX_DESCRIPTION_LENGTH = 140;
 const NOTE_KEYS = ['basis', 'qualification', 'times', 'missed', 'texts'] as const;
 
+function formatWorkingDays(t: TFunction, rules: SiteRules): string {
+  if (rules.archived) return t('report.noWorkingDays');
+  const weekdays = rules.working_weekdays.map((weekday) => formatWeekday(t, weekday, 'short')).join(', ');
+  const holidays = rules.federal_state
+    ? t('report.stateHolidays', { state: t(`terms.federalState.${rules.federal_state}`) })
+    : t('report.nationalHolidays');
+  return joinDetails(weekdays, holidays);
+}
+
+function listRuleChangesInRange({ site, range }: SiteReport): Transition<SiteRules>[] {
+  return listRuleTransitions(site).filter((change) => isInRange(change.changed_on, range));
+}
+
+function renderWorkingDays(t: TFunction, report: SiteReport): Html {
+  const isChanged = listRuleChangesInRange(report).length > 0;
+  const rules = getRulesAtEndOfDay(report.site, report.range.from);
+  return renderField(
+    t(isChanged ? 'report.initialWorkingDays' : 'report.workingDays'),
+    formatWorkingDays(t, rules),
+    2,
+  );
+}
+
+function renderRuleChanges({ t }: ReportContext, report: SiteReport): HtmlValue {
+  const tables = renderTransitionTables(t, listRuleChangesInRange(report), formatWorkingDays);
+  return renderBlocks(html`<h3>${t('report.summary.ruleChanges')}</h3>`, tables);
+}
+
 function renderTitleBlock({ t }: ReportContext, report: SiteReport): Html {
   const { site, author, lastSyncedAt } = report;
-  const weekdays = site.working_weekdays.map((weekday) => formatWeekday(t, weekday, 'short')).join(', ');
-  const holidays = site.federal_state
-    ? t('report.stateHolidays', { state: t(`terms.federalState.${site.federal_state}`) })
-    : t('report.nationalHolidays');
   return html`<div class="letterhead">
       <div>
         <p class="document-kind">${t('report.documentKind')}</p>
@@ -45,7 +75,7 @@ function renderTitleBlock({ t }: ReportContext, report: SiteReport): Html {
         ${renderField(t('report.generatedBy'), `${author.name}, ${author.company}`)}
       </tr>
       <tr>
-        ${renderField(t('report.workingDays'), joinDetails(weekdays, holidays), 2)}
+        ${renderWorkingDays(t, report)}
         ${renderField(t('report.lastSync'), lastSyncedAt && formatZonedDateTime(lastSyncedAt))}
       </tr>
     </table>`;
@@ -134,6 +164,7 @@ export function renderSummary(context: ReportContext, report: SiteReport): HtmlV
     renderAlerts(context, report),
     renderScaffoldTable(context, report),
     renderOpenDefects(context, report),
+    renderRuleChanges(context, report),
     renderBlocks(html`<h3>${t('report.notes.title')}</h3>`, [
       html`<ol class="notes">
         ${notes}

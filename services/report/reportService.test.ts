@@ -6,7 +6,7 @@ import {
   reportDefect,
   takePhoto,
 } from '@/dev/testing/accountActions';
-import { HOUR_MS } from '@/dev/testing/durations';
+import { DAY_MS, HOUR_MS } from '@/dev/testing/durations';
 import {
   createSharedSite,
   createTestPhone,
@@ -17,6 +17,8 @@ import {
 } from '@/dev/testing/testPhone';
 import { closeDefect } from '@/services/defectService';
 import { reportEvent } from '@/services/eventService';
+import { editScaffold } from '@/services/scaffoldService';
+import { editSite } from '@/services/siteService';
 import { runSyncNow } from '@/services/sync/syncLoop';
 import type { Language } from '@/types/records';
 
@@ -63,6 +65,38 @@ test('says that qualifications are not verified', async () => {
   const { inspector, siteId } = await createSharedSite();
 
   expect((await exportReport(inspector, siteId)).text).toContain('does not verify anyone’s qualification');
+});
+
+test('states the working days with which the period began', async () => {
+  const { inspector, siteId } = await createSharedSite();
+  await editSite(inspector.account, siteId, { working_weekdays: [6] });
+
+  expect((await exportReport(inspector, siteId)).text).toContain(
+    'Working days when the period began Mon, Tue, Wed, Thu, Fri',
+  );
+});
+
+test('lists the day on which the site was archived', async () => {
+  const { inspector, siteId } = await createSharedSite();
+  advanceTime(inspector, DAY_MS);
+  await editSite(inspector.account, siteId, { archived: true });
+
+  expect((await exportReport(inspector, siteId)).text).toMatch(/12\.01\.2027 Mon, .* None: site archived/);
+});
+
+test('lists a change of the classes with its date', async () => {
+  const { inspector, siteId, scaffoldId } = await createSharedSite();
+  advanceTime(inspector, DAY_MS);
+  await editScaffold(inspector.account, scaffoldId, { scaffold_class: 4, load_kn_m2: 3 });
+
+  expect((await exportReport(inspector, siteId)).text).toMatch(/12\.01\.2027 Load class 3 .* Load class 4/);
+});
+
+test('says beside a change of the classes that a release covers only the inspected ones', async () => {
+  const { inspector, siteId, scaffoldId } = await createSharedSite();
+  await editScaffold(inspector.account, scaffoldId, { width_class: 'W09' });
+
+  expect((await exportReport(inspector, siteId)).text).toContain('A release applies only while');
 });
 
 test('translates a default question that was answered in English', async () => {

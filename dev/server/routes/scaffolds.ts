@@ -1,11 +1,11 @@
 import { MAX_SCAFFOLD_COUNT } from '@/domain/limits';
-import { applyEdit, buildScaffold } from '@/domain/recordBuilders';
+import { applyScaffoldEdit, buildScaffold } from '@/domain/recordBuilders';
 import { getMaxLoad } from '@/domain/scaffoldClasses';
 import type { Scaffold, Schemas } from '@/types/records';
 
 import { HttpError, requireAllowed, requireValid } from '../httpError';
 import { dismantlingSchema, newScaffoldSchema, scaffoldEditSchema } from '../recordSchemas';
-import { applyOnce, parseBody, type Handlers, type RequestContext } from '../requestContext';
+import { applyOnce, parseBody, resolveEditDate, type Handlers, type RequestContext } from '../requestContext';
 import { listRows, requireRow, requireSiteAccess, saveRow, storeScaffoldState } from '../siteStore';
 
 function saveScaffold(request: RequestContext, scaffold: Scaffold): void {
@@ -51,7 +51,10 @@ export const scaffoldHandlers: Handlers<'createScaffold' | 'editScaffold' | 'dis
     requireValid(!('load_kn_m2' in edit) || 'scaffold_class' in edit, 'scaffold_class', 'required');
     const scaffold = requireRow(request.state.scaffolds, request.path.scaffold_id);
     requireSiteAccess(request, scaffold.site_id);
-    applyOnce(request, edit, () => saveScaffold(request, applyEdit(scaffold, edit)));
+    applyOnce(request, edit, () => {
+      const datedEdit = { ...edit, edited_on: resolveEditDate(request, edit.edited_on) };
+      saveScaffold(request, applyScaffoldEdit(scaffold, datedEdit, request.now.toISOString()));
+    });
     return { status: 200, body: buildReply(request, scaffold.id, edit.client_id) };
   },
 

@@ -3,7 +3,7 @@ import { applySiteEdit, buildSite } from '@/domain/recordBuilders';
 
 import { HttpError, requireAllowed } from '../httpError';
 import { newSiteSchema, siteEditSchema } from '../recordSchemas';
-import { applyOnce, parseBody, requireSession, type Handlers } from '../requestContext';
+import { applyOnce, parseBody, requireSession, resolveEditDate, type Handlers } from '../requestContext';
 import type { ServerState } from '../serverState';
 import { listMemberSites, requireRow, requireSiteAccess, saveSite } from '../siteStore';
 
@@ -31,7 +31,8 @@ export const siteHandlers: Handlers<'createSite' | 'editSite'> = {
     applyOnce(request, edit, () => {
       requireAllowed(permissions.canEditSite, 'edit the site');
       requireAllowed(edit.archived === undefined || permissions.canArchive, 'archive or restore the site');
-      saveSite(request.state, applySiteEdit(site, edit, request.now.toISOString()));
+      const datedEdit = { ...edit, edited_on: resolveEditDate(request, edit.edited_on) };
+      saveSite(request.state, applySiteEdit(site, datedEdit, request.now.toISOString()));
     });
     return { status: 200, body: { ...requireRow(request.state.sites, site.id), client_id: edit.client_id } };
   },

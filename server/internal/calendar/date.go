@@ -5,6 +5,7 @@ import (
 	"database/sql/driver"
 	"fmt"
 	"time"
+	_ "time/tzdata" // The host may have no time zone database.
 )
 
 // The year range keeps date arithmetic within four digits, so that dates order as strings.
@@ -12,6 +13,8 @@ const (
 	minYear = 1900
 	maxYear = 2999
 )
+
+var germanTimeZone = mustLoadLocation("Europe/Berlin")
 
 // Date is YYYY-MM-DD in Go, JSON and SQL. Dates compare with < and >.
 type Date string
@@ -43,6 +46,19 @@ func parseInRange(layout, text string) (time.Time, error) {
 // DateOf returns the date of instant in its own location.
 func DateOf(instant time.Time) Date {
 	return Date(instant.Format(time.DateOnly))
+}
+
+// DateInGermany returns the date of instant on the building sites.
+func DateInGermany(instant time.Time) Date {
+	return DateOf(instant.In(germanTimeZone))
+}
+
+func mustLoadLocation(name string) *time.Location {
+	location, err := time.LoadLocation(name)
+	if err != nil {
+		panic(fmt.Errorf("load time zone %s: %w", name, err))
+	}
+	return location
 }
 
 // AddMonths clamps to the end of the target month: 31 August plus 6 months is the last day of February.

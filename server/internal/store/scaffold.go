@@ -79,7 +79,9 @@ func (s *Store) EditScaffold(ctx context.Context, push Push, scaffoldID uuid.UUI
 		setNullable(changes, "erector_phone", edit.ErectorPhone)
 		setNullable(changes, "usage_restrictions", edit.UsageRestrictions)
 		setOptional(changes, "erected_on", edit.ErectedOn)
-		return tx.updateScaffold(scaffoldID, changes)
+		return configurationHistory.recordEdit(tx, scaffoldID, edit.EditedOn, func() error {
+			return tx.updateScaffold(scaffoldID, changes)
+		})
 	})
 }
 

@@ -121,7 +121,7 @@ func (s *Store) EditSite(ctx context.Context, push Push, siteID uuid.UUID, edit 
 		if edit.WorkingWeekdays != nil {
 			changes["working_weekdays"] = gorm.Expr("to_jsonb(?::integer[])", formatArray(*edit.WorkingWeekdays))
 		}
-		return tx.updateSite(changes)
+		return ruleHistory.recordEdit(tx, siteID, edit.EditedOn, func() error { return tx.updateSite(changes) })
 	})
 }
 
