@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -16,17 +16,22 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { DUE_PERIODS, groupDueItems } from '@/domain/dueSections';
+import type { SiteOverview } from '@/domain/overview';
 import { useContentStyle } from '@/hooks/useContentStyle';
+import { useDeferredWhileCovered } from '@/hooks/useDeferredWhileCovered';
 import { useSites, useToday } from '@/hooks/useSnapshot';
 import { useRefresh } from '@/hooks/useSyncStatus';
 import { useNotificationStore } from '@/stores/notificationStore';
 
 export function DueScreen() {
+  return <DuePage sites={useDeferredWhileCovered(useSites())} />;
+}
+
+const DuePage = memo(function DuePage({ sites }: { sites: SiteOverview[] }) {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const { isRefreshing, onRefresh } = useRefresh();
   const isPermissionDenied = useNotificationStore((state) => state.permission === 'denied');
-  const sites = useSites();
   const today = useToday();
   const itemsByPeriod = useMemo(() => groupDueItems(sites, today), [sites, today]);
   const sections = DUE_PERIODS.map((key) => ({ key, data: itemsByPeriod[key] })).filter(
@@ -68,6 +73,6 @@ export function DueScreen() {
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { DailyCheckCard } from '@/components/calendar/DailyCheckCard';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { HistoryList } from '@/components/scaffolds/HistoryList';
@@ -8,15 +10,22 @@ import { ScaffoldFooter } from '@/components/scaffolds/ScaffoldFooter';
 import { ScaffoldHeader } from '@/components/scaffolds/ScaffoldHeader';
 import { StatusBanner } from '@/components/scaffolds/StatusBanner';
 import { Screen } from '@/components/ui/Screen';
+import type { ScaffoldOverview, SiteOverview } from '@/domain/overview';
 import { isStanding } from '@/domain/siteSummary';
+import { useDeferredWhileCovered } from '@/hooks/useDeferredWhileCovered';
 import { useScaffold } from '@/hooks/useSnapshot';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
-  const match = useScaffold(route.params.scaffoldId);
+  const match = useDeferredWhileCovered(useScaffold(route.params.scaffoldId));
   if (!match) return <UnavailableScreen />;
-  const { overview } = match;
   const { site, isDownloaded } = match.siteOverview;
+  return <ScaffoldPage overview={match.overview} site={site} isDownloaded={isDownloaded} />;
+}
+
+type ScaffoldPageProps = Pick<SiteOverview, 'site' | 'isDownloaded'> & { overview: ScaffoldOverview };
+
+const ScaffoldPage = memo(function ScaffoldPage({ overview, site, isDownloaded }: ScaffoldPageProps) {
   const isReadOnly = site.archived || !isStanding(overview);
   const isUsable = overview.status === 'released';
   // On a scaffold that must not be used, the defects matter more than the checks and come first.
@@ -38,4 +47,4 @@ export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
       </HistoryList>
     </Screen>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,7 @@ import { spacing } from '@/constants/theme';
 import type { SiteOverview } from '@/domain/overview';
 import { filterSites, type ScaffoldMatch, searchScaffolds } from '@/domain/siteSearch';
 import { isStanding, sortSites } from '@/domain/siteSummary';
+import { useDeferredWhileCovered } from '@/hooks/useDeferredWhileCovered';
 import { useHasSynced, useSites } from '@/hooks/useSnapshot';
 import { joinDetails } from '@/utils/formatText';
 
@@ -38,9 +39,12 @@ function renderCard(item: Item) {
 }
 
 export function SitesScreen() {
+  return <SitesPage sites={useDeferredWhileCovered(useSites())} />;
+}
+
+const SitesPage = memo(function SitesPage({ sites }: { sites: SiteOverview[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sites = useSites();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const hasSynced = useHasSynced();
@@ -130,7 +134,7 @@ export function SitesScreen() {
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
