@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ServicesProvider, useServices } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
+import { useDeletedAccountCheck } from '@/hooks/useDeletedAccountCheck';
 import { i18n } from '@/locales/i18n';
 import type { DeviceServices } from '@/services/device/types';
 import { useConnectivityStore } from '@/stores/connectivityStore';
@@ -31,6 +32,8 @@ function SessionSwitch() {
     () => services.connectivity.subscribe((isOnline) => useConnectivityStore.setState({ isOnline })),
     [services],
   );
+
+  useDeletedAccountCheck();
 
   switch (session.phase) {
     case 'restoring':

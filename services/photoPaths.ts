@@ -3,12 +3,12 @@ import type { Account } from './account';
 export type PhotoSize = 'full' | 'thumbnail';
 
 /** Holds photos taken on this phone, for as long as a draft or an outbox entry names them. */
-export function getOwnPhotoDirectory(account: Account): string {
+export function getOwnPhotoDirectory(account: Pick<Account, 'id'>): string {
   return `photos/${account.id}`;
 }
 
 /** Holds downloads, which can be evicted at any time. */
-export function getPhotoCacheDirectory(account: Account): string {
+export function getPhotoCacheDirectory(account: Pick<Account, 'id'>): string {
   return `photo-cache/${account.id}`;
 }
 

@@ -5,10 +5,9 @@ import { logError } from '@/utils/logError';
 import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
 
 import type { Account, AccountStatus } from './account';
+import { getDatabaseName, openAccountDatabase } from './accountDatabases';
 import { createApiClient } from './api/apiClient';
-import { createDatabase } from './database/database';
 import { rebuildLocalRecords } from './database/localChanges';
-import { migrateDatabase } from './database/migrations';
 import { listUnsentEntries } from './database/outboxTable';
 import { readPullState, writePullState } from './database/pullState';
 import { saveConfirmedRecords } from './database/recordTables';
@@ -44,27 +43,17 @@ function runInSlot<Result>(
   return slot.enqueueTask(() => task(slot));
 }
 
-function getDatabaseName(accountId: string): string {
-  return `account-${accountId}.db`;
-}
-
 async function openSession(
   services: CoreServices,
   { token, accountId }: StoredSession,
 ): Promise<OpenSession> {
-  const connection = await services.databases.open(getDatabaseName(accountId));
-  try {
-    await migrateDatabase(connection);
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
-  }
+  const database = await openAccountDatabase(services.databases, accountId);
   const abortController = new AbortController();
   const account: Account = {
     id: accountId,
     token,
     services,
-    database: createDatabase(connection),
+    database,
     api: createApiClient(services, {
       token,
       signal: abortController.signal,

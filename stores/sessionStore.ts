@@ -10,8 +10,8 @@ import { logError } from '@/utils/logError';
 export type SessionState =
   | { phase: 'restoring' }
   | { phase: 'failed'; error: unknown }
-  /** `isExpired`: the server ended the session, not the user. */
-  | { phase: 'signed_out'; isExpired: boolean }
+  /** `expiredAccountId` is set when the server ended the session, not the user. */
+  | { phase: 'signed_out'; expiredAccountId: string | null }
   /** `isDeletionCancelled`: this sign-in cancelled a deletion request. It also ended the password, so the prompt is open. */
   | { phase: 'signed_in'; account: Account; isPasswordPromptOpen: boolean; isDeletionCancelled: boolean };
 
@@ -32,7 +32,7 @@ async function activateAccount(
   await applyStoredLanguage(account);
   account.status.subscribe(({ endReason }, previous) => {
     if (endReason !== previous.endReason)
-      setSession({ phase: 'signed_out', isExpired: endReason === 'expired' });
+      setSession({ phase: 'signed_out', expiredAccountId: endReason === 'expired' ? account.id : null });
   });
   setSession({ phase: 'signed_in', account, isPasswordPromptOpen, isDeletionCancelled });
   updateMailLanguage(account).catch(logError);
@@ -43,7 +43,7 @@ export async function loadStoredSession(services: CoreServices): Promise<void> {
   try {
     const account = await restoreSession(services);
     if (account) await activateAccount(account);
-    else setSession({ phase: 'signed_out', isExpired: false });
+    else setSession({ phase: 'signed_out', expiredAccountId: null });
   } catch (error) {
     setSession({ phase: 'failed', error });
   }

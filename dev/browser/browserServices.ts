@@ -23,6 +23,7 @@ function loadSqlJs() {
 /** Opening loads sql.js and copies the whole database into memory. The benchmark subtracts that from start-up. */
 function measureOpening(databases: DatabaseFiles): DatabaseFiles {
   return {
+    ...databases,
     exists: (name) => measureDuration(() => databases.exists(name)),
     open: (name) => measureDuration(() => databases.open(name)),
   };

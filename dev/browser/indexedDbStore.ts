@@ -1,4 +1,4 @@
-import { createStore, del, entries, get, set } from 'idb-keyval';
+import { createStore, del, entries, get, keys, set } from 'idb-keyval';
 
 import type { KeyValueStore } from '@/dev/standIns/keyValueStore';
 
@@ -8,6 +8,7 @@ export function createIndexedDbStore<Value>(name: string): KeyValueStore<Value> 
     get: (key) => get<Value>(key, store),
     set: (key, value) => set(key, value, store),
     delete: (key) => del(key, store),
+    listKeys: () => keys<string>(store),
     listEntries: () => entries<string, Value>(store),
   };
 }

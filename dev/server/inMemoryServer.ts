@@ -20,7 +20,7 @@ import { scaffoldHandlers } from './routes/scaffolds';
 import { siteHandlers } from './routes/sites';
 import { syncHandlers } from './routes/sync';
 import { createServerState, type Mail, type ServerState } from './serverState';
-import { renewSession } from './sessions';
+import { renewSession, revokeSessions } from './sessions';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const CONTENT_TYPES: Partial<Record<OperationId, string>> = {
@@ -60,6 +60,8 @@ export interface InMemoryServer extends ServerConnection {
   mails: readonly Mail[];
   /** Resolves to the code in the latest mail to `email`. */
   readMailedCode(email: string): Promise<string>;
+  /** Does what the account's own phones can see of the deletion job. Its sites and records stay unchanged. */
+  deleteAccount(email: string): void;
 }
 
 function decodeBody(data: unknown): unknown {
@@ -144,6 +146,13 @@ export function createInMemoryServer({ clock, onMail }: InMemoryServerOptions): 
       if (!config.validateStatus || config.validateStatus(status)) return response;
       const message = `Request failed with status code ${status}`;
       throw new AxiosError(message, AxiosError.ERR_BAD_REQUEST, config, undefined, response);
+    },
+
+    deleteAccount(email) {
+      const account = requireFound(state.accountsByEmail.get(email), `account ${email}`);
+      revokeSessions(state, account);
+      state.accountsByEmail.delete(email);
+      state.deletedAccountIds.add(account.profile.id);
     },
 
     async readMailedCode(email) {

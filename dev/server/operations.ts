@@ -35,6 +35,7 @@ export const OPERATION_ROUTES: Record<OperationId, { method: string; path: strin
   verifyEmail: { method: 'post', path: '/profile/email-verification' },
   requestDeletion: { method: 'post', path: '/deletion-requests' },
   withdrawDeletion: { method: 'delete', path: '/deletion-requests' },
+  getAccountStatus: { method: 'get', path: '/accounts/{account_id}/status' },
   createSite: { method: 'post', path: '/sites' },
   editSite: { method: 'patch', path: '/sites/{site_id}' },
   transferOwnership: { method: 'put', path: '/sites/{site_id}/owner' },

@@ -40,6 +40,7 @@ export interface Versioned<Row> {
 export interface ServerState {
   epoch: string;
   accountsByEmail: Map<string, Account>;
+  deletedAccountIds: Set<string>;
   sessionsByToken: Map<string, Session>;
   signInCodes: Map<string, { email: string; expiresAtMs: number }>;
   invitations: Map<string, PendingInvitation>;
@@ -62,6 +63,7 @@ export function createServerState(sendMail: (mail: Mail) => void): ServerState {
   return {
     epoch: createRandomUuid(),
     accountsByEmail: new Map(),
+    deletedAccountIds: new Set(),
     sessionsByToken: new Map(),
     signInCodes: new Map(),
     invitations: new Map(),

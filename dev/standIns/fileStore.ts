@@ -46,5 +46,10 @@ export function createFileStoreStandIn(store: KeyValueStore<FileEntry>, disk: Di
         }));
     },
     remove: (path) => store.delete(path),
+    async removeDirectory(directory) {
+      for (const path of await store.listKeys()) {
+        if (path.startsWith(`${directory}/`)) await store.delete(path);
+      }
+    },
   };
 }

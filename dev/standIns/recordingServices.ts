@@ -92,6 +92,9 @@ export function createRecordingServices({
         records.printedDocuments.push({ html, fileName, uri });
         return uri;
       },
+      async removePdfs() {
+        records.printedDocuments = [];
+      },
     },
     shareSheet: {
       shareFile: async (uri, mimeType) => void records.sharedFiles.push({ uri, mimeType }),

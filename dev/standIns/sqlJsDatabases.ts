@@ -101,5 +101,14 @@ export function createSqlJsDatabases(
       for (const [name, loading] of databases) await saveSnapshot(name, await loading);
     },
     exists: async (name) => databases.has(name) || (await snapshots?.get(name)) !== undefined,
+    async listNames() {
+      const savedNames = (await snapshots?.listKeys()) ?? [];
+      return [...new Set([...databases.keys(), ...savedNames])];
+    },
+    async remove(name) {
+      (await databases.get(name))?.close();
+      databases.delete(name);
+      await snapshots?.delete(name);
+    },
   };
 }

@@ -81,3 +81,17 @@ test('the profile shows a deletion request until it is withdrawn', async ({ owne
 
   expect((await owner.api.call('getProfile')).deletion_request).toBeUndefined();
 });
+
+test('an account with an open deletion request is not reported as deleted', async ({ api, owner }) => {
+  await owner.api.call('requestDeletion');
+
+  const status = await api.call('getAccountStatus', { path: { account_id: owner.profile.id } });
+
+  expect(status).toEqual({ deleted: false });
+});
+
+test('an unknown account is not reported as deleted', async ({ api }) => {
+  const status = await api.call('getAccountStatus', { path: { account_id: randomUUID() } });
+
+  expect(status).toEqual({ deleted: false });
+});

@@ -18,7 +18,7 @@ export class AppProcess {
       tokenStore: this.guardMethods(device.tokenStore),
       server: { ...device.server, ...this.guardMethods({ httpAdapter: device.server.httpAdapter }) },
       databases: {
-        exists: (name) => device.databases.exists(name),
+        ...device.databases,
         open: async (name) => this.trackConnection(await device.databases.open(name)),
       },
     };

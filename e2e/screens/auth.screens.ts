@@ -1,3 +1,4 @@
+import { pressButton } from '../pages/controls';
 import { captureScreen, expect, test } from '../support/fixtures';
 
 test('accessibility: sign-in and registration', async ({ api, openPhone, t }) => {
@@ -68,4 +69,27 @@ test('accessibility: cancelled deletion request', async ({ api, openPhone, t }) 
 
   await expect(page.getByText(t('auth.deletionCancelled.title'))).toBeVisible();
   await captureScreen(page, 'auth-deletion-cancelled');
+});
+
+test('accessibility: deleted account', async ({ api, openPhone, t }) => {
+  const account = await api.createAccount();
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await phone.goOffline();
+  await page.getByRole('switch', { name: t('settings.reminders.weekly') }).click();
+  await api.markAccountDeleted(account);
+  await phone.goOnline();
+  await expect(page.getByText(t('auth.deletedAccount.title'))).toBeVisible();
+  await captureScreen(page, 'auth-deleted-unsent');
+
+  await pressButton(page, t('auth.deletedAccount.discard'));
+  await expect(page.getByText(t('auth.deletedAccount.discardTitle'))).toBeVisible();
+  await captureScreen(page, 'auth-deleted-confirmation');
+
+  await pressButton(page, t('common.discard'));
+  await expect(
+    page.getByText(t('auth.deletedAccount.removed', { email: account.profile.email })),
+  ).toBeVisible();
+  await captureScreen(page, 'auth-deleted-removed');
 });

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { testLogins } from '@/dev/sampleData/testLogins';
 import { ApiClient } from '@/dev/server/apiClient';
-import { runWithAdminConnection } from '@/scripts/postgres';
+import { getDatabaseUrl, runWithAdminConnection, runWithConnection } from '@/scripts/postgres';
 import { seedServer } from '@/scripts/seedServer';
 import type { Clock } from '@/services/device/types';
 import type { Language, Role, Schemas } from '@/types/records';
 
 import { Account } from './account';
-import { DATA_DIRECTORY, SERVER_PORT, SERVER_URL } from './environment';
+import { DATA_DIRECTORY, DATABASE_NAME, SERVER_PORT, SERVER_URL } from './environment';
 import { readMailedCode, server } from './server';
 
 /** Prepares and inspects the Go server's data without the app. */
@@ -34,6 +34,17 @@ export class Api {
     const defaults = testLogins[fields?.role ?? 'qualified_person'];
     const body = { ...defaults, email: this.createEmail(), language: this.language, ...fields };
     return new Account(await this.client.call('register', { body }), body.password, this.clock);
+  }
+
+  /** Does what the account's own phones can see of the deletion job, which runs only once an hour. */
+  async markAccountDeleted({ profile }: Account): Promise<void> {
+    await runWithConnection(getDatabaseUrl(DATABASE_NAME), (connection) =>
+      connection.query(
+        `WITH revoked AS (DELETE FROM sessions WHERE user_id = $1)
+         INSERT INTO deleted_accounts VALUES (sha256(uuid_send($1)))`,
+        [profile.id],
+      ),
+    );
   }
 
   /** The sample data end at the real time and are shared by all tests of a run: read them, but write nothing. */

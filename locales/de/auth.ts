@@ -45,6 +45,22 @@ export const auth: typeof english = {
     message:
       'Er wurde gestellt, bevor Ihre Adresse bestätigt war, und stammt vielleicht nicht von Ihnen. Sollen Ihre Daten gelöscht werden, beantragen Sie es in den Einstellungen erneut.',
   },
+  deletedAccount: {
+    title: 'Konto gelöscht',
+    removed: 'Die Einträge, Fotos und Erinnerungen von {{email}} wurden von diesem Telefon entfernt.',
+    unsent_one:
+      'Die Daten von {{email}} sind noch auf diesem Telefon, weil 1 Eintrag nie gesendet wurde. Ihr Team sieht ihn nicht: Geben Sie ihn vorher weiter.',
+    unsent_other:
+      'Die Daten von {{email}} sind noch auf diesem Telefon, weil {{count}} Einträge nie gesendet wurden. Ihr Team sieht sie nicht: Geben Sie sie vorher weiter.',
+    draft:
+      'Die Daten von {{email}} sind noch auf diesem Telefon, weil sie ein angefangenes Formular enthalten.',
+    share: 'Als Text teilen',
+    discard: 'Vom Telefon entfernen',
+    discardTitle: 'Nicht Gesendetes verwerfen?',
+    discardMessage:
+      'Nicht gesendete Einträge, Fotos und angefangene Formulare gibt es nur auf diesem Telefon. Sie lassen sich nicht wiederherstellen. Ist eine Sperrung dabei, warnen Sie vorher Ihr Team.',
+    discarded: 'Daten entfernt',
+  },
   pendingLink: {
     invitation:
       'Um der Baustelle beizutreten, melden Sie sich mit der eingeladenen Adresse an oder erstellen Sie damit ein Konto.',

@@ -116,7 +116,7 @@ export const settings: typeof english = {
     },
     phone: {
       title: 'Auf diesem Telefon',
-      text: 'Eine Kopie Ihrer Baustellen, damit Sie offline arbeiten können. Sie bleibt nach dem Abmelden erhalten, bis Sie die App deinstallieren.',
+      text: 'Eine Kopie Ihrer Baustellen, damit Sie offline arbeiten können. Sie bleibt nach dem Abmelden erhalten, bis Ihr Konto gelöscht ist oder Sie die App deinstallieren.',
     },
     server: {
       title: 'Auf dem Server',
@@ -141,11 +141,11 @@ export const settings: typeof english = {
     },
     removed: {
       title: 'Das wird gelöscht',
-      text: 'Ihr Profil, Ihre Anmeldungen und Mitgliedschaften, Ihre Fotos (auch auf den Telefonen Ihres Teams) und die Standorte Ihrer Einträge.',
+      text: 'Ihr Profil, Ihre Anmeldungen und Mitgliedschaften, Ihre Fotos (auch auf den Telefonen Ihres Teams) und die Standorte Ihrer Einträge. Die Kopie auf diesem Telefon folgt, sobald Sie die App danach online öffnen.',
     },
     kept: {
       title: 'Das bleibt',
-      text: 'Ihre Kontrollen, Prüfungen, Mängel und Ereignisse bleiben bei der Baustelle, Ihr Name nur als Text. Die Kopie auf diesem Telefon bleibt, bis Sie die App deinstallieren.',
+      text: 'Ihre Kontrollen, Prüfungen, Mängel und Ereignisse bleiben bei der Baustelle, Ihr Name nur als Text.',
     },
     sites: {
       title: 'Ihre Baustellen',

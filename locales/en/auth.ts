@@ -42,6 +42,21 @@ export const auth = {
     message:
       'It was made before your address was confirmed, so it may not have been yours. To have your data deleted, request it again in Settings.',
   },
+  deletedAccount: {
+    title: 'Account deleted',
+    removed: 'The records, photos and reminders of {{email}} are removed from this phone.',
+    unsent_one:
+      'This phone still holds the data of {{email}}, because 1 item was never sent. Your team cannot see it, so pass it on first.',
+    unsent_other:
+      'This phone still holds the data of {{email}}, because {{count}} items were never sent. Your team cannot see them, so pass them on first.',
+    draft: 'This phone still holds the data of {{email}}, because it includes an unfinished form.',
+    share: 'Share as text',
+    discard: 'Remove from this phone',
+    discardTitle: 'Discard what was not sent?',
+    discardMessage:
+      'Unsent records, photos and unfinished forms exist only on this phone and cannot be brought back. If one of them blocks a scaffold, warn your team first.',
+    discarded: 'Data removed',
+  },
   pendingLink: {
     invitation: 'To join the site, sign in or create an account with the address that was invited.',
     scaffold: 'Sign in to see this scaffold. Until you can see its status, do not use it.',

@@ -110,7 +110,7 @@ export const settings = {
     },
     phone: {
       title: 'On this phone',
-      text: 'A copy of your sites, so that you can work offline. It stays after you sign out, until you uninstall the app.',
+      text: 'A copy of your sites, so that you can work offline. It stays after you sign out, until your account is deleted or you uninstall the app.',
     },
     server: {
       title: 'On the server',
@@ -135,11 +135,11 @@ export const settings = {
     },
     removed: {
       title: 'What goes',
-      text: 'Your profile, sign-ins and team memberships, your photos (from your team’s phones too) and the positions on your records.',
+      text: 'Your profile, sign-ins and team memberships, your photos (from your team’s phones too) and the positions on your records. The copy on this phone goes when you open the app online after that.',
     },
     kept: {
       title: 'What stays',
-      text: 'Your checks, inspections, defects and events stay with their site, with your name only as text. The copy on this phone stays until you uninstall the app.',
+      text: 'Your checks, inspections, defects and events stay with their site, with your name only as text.',
     },
     sites: {
       title: 'Your sites',

@@ -243,6 +243,23 @@ paths:
         '204':
           description: Done.
         default: { $ref: '#/components/responses/Error' }
+  /accounts/{account_id}/status:
+    parameters:
+      - { name: account_id, in: path, required: true, schema: { $ref: '#/components/schemas/Uuid' } }
+    get:
+      operationId: getAccountStatus
+      summary: Tell a phone whether an account that it stores was deleted
+      description: |
+        Needs no token, since a deleted account has none. An account that exists and one that the server does not
+        know, as after a restore, get the same answer.
+      security: []
+      responses:
+        '200':
+          description: The status.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccountStatus' }
+        default: { $ref: '#/components/responses/Error' }
   /sites:
     post:
       operationId: createSite
@@ -843,6 +860,11 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Profile' }
         - { $ref: '#/components/schemas/PushReceipt' }
+    AccountStatus:
+      type: object
+      required: [deleted]
+      properties:
+        deleted: { type: boolean, description: True only after a deletion request was carried out. }
     EmailVerification:
       type: object
       additionalProperties: false

@@ -80,3 +80,11 @@ test('removes a file, also twice', async () => {
 
   expect(await fileStore.getUri('removed.jpg')).toBeNull();
 });
+
+test('removes a directory with its files, also twice', async () => {
+  await fileStore.writeBytes('removed-directory/photo.jpg', ABC_BYTES);
+  await fileStore.removeDirectory('removed-directory');
+  await fileStore.removeDirectory('removed-directory');
+
+  expect(await fileStore.getUri('removed-directory/photo.jpg')).toBeNull();
+});

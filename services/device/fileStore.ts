@@ -50,4 +50,8 @@ export const fileStore: FileStore = {
     const file = getFile(path);
     if (file.exists) file.delete();
   },
+  async removeDirectory(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    if (directory.exists) directory.delete();
+  },
 };

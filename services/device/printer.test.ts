@@ -38,3 +38,13 @@ test("cancels the document's page margin only on iOS, where the printer sets it"
 
   expect((await new File(uri).text()).includes('@page { margin: 0; }')).toBe(Platform.OS === 'ios');
 });
+
+test('removes the exported PDFs and no other cached file', async () => {
+  const pdf = new File(await printer.printToPdf('<p>Report</p>', 'removed.pdf'));
+  const photo = new File(Paths.cache, 'picked.jpg');
+  photo.write('photo');
+
+  await printer.removePdfs();
+
+  expect([pdf.exists, photo.exists]).toEqual([false, true]);
+});

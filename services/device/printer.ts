@@ -27,4 +27,9 @@ export const printer: Printer = {
     await new File(uri).move(namedFile, { overwrite: true });
     return namedFile.uri;
   },
+  async removePdfs() {
+    for (const entry of Paths.cache.list()) {
+      if (entry.name.endsWith('.pdf')) entry.delete();
+    }
+  },
 };

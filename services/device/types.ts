@@ -18,6 +18,9 @@ export interface DatabaseFiles {
   /** Creates the database when it does not exist. */
   open(name: string): Promise<SqlConnection>;
   exists(name: string): Promise<boolean>;
+  listNames(): Promise<string[]>;
+  /** The database must exist and have no open connection. */
+  remove(name: string): Promise<void>;
 }
 
 export interface TokenStore {
@@ -49,6 +52,8 @@ export interface FileStore {
   list(directory: string): Promise<StoredFile[]>;
   /** Does nothing when the file does not exist. */
   remove(path: string): Promise<void>;
+  /** Also removes the contents. Does nothing when the directory does not exist. */
+  removeDirectory(directory: string): Promise<void>;
 }
 
 export type PhotoPickResult =
@@ -101,6 +106,8 @@ export interface LinkSource {
 export interface Printer {
   /** Renders an A4 PDF and resolves to its URI. Android takes the margins from the `@page` rule of `html`. */
   printToPdf(html: string, fileName: string): Promise<string>;
+  /** Removes the PDFs of all accounts. Each is only a temporary copy for the share sheet. */
+  removePdfs(): Promise<void>;
 }
 
 export interface ShareSheet {

@@ -38,7 +38,14 @@ function createAccount(
   return account;
 }
 
-export const authHandlers: Handlers<'register' | 'login' | 'requestSignInCode' | 'verifySignInCode'> = {
+export const authHandlers: Handlers<
+  'register' | 'login' | 'requestSignInCode' | 'verifySignInCode' | 'getAccountStatus'
+> = {
+  getAccountStatus: ({ state, path }) => ({
+    status: 200,
+    body: { deleted: state.deletedAccountIds.has(path.account_id) },
+  }),
+
   register(request) {
     const { email, password, ...profile } = parseBody(request, registerSchema);
     if (request.state.accountsByEmail.has(email)) {

@@ -58,6 +58,9 @@ var accessCases = map[string]struct {
 	"withdrawDeletion": {allowAccounts(204), func(f accessFixture) int {
 		return f.caller.Send(http.MethodDelete, "/deletion-requests", nil).Status
 	}},
+	"getAccountStatus": {allowAnyone(200), func(f accessFixture) int {
+		return f.caller.Get("/accounts/" + f.owner.UserID + "/status").Status
+	}},
 	"acceptInvitation": {allowAccounts(422), func(f accessFixture) int {
 		return acceptInvitation(f.caller, "7K2M9QX4T01Z").Status
 	}},

@@ -58,3 +58,12 @@ func (s *Server) RequestDeletion(c fiber.Ctx) error {
 func (s *Server) WithdrawDeletion(c fiber.Ctx) error {
 	return sendNoContent(c, s.Store.WithdrawDeletion(c.Context(), getCaller(c).UserID))
 }
+
+// GetAccountStatus serves GET /accounts/{account_id}/status.
+func (s *Server) GetAccountStatus(c fiber.Ctx, accountID api.UUID) error {
+	isDeleted, err := s.Store.IsAccountDeleted(c.Context(), accountID)
+	if err != nil {
+		return err
+	}
+	return c.JSON(api.AccountStatus{Deleted: isDeleted})
+}

@@ -148,6 +148,15 @@ func TestOwnedSitePassesToTheLongestStandingSiteManager(t *testing.T) {
 	require.Equal(t, successor.UserID, successor.Pull("").Sites[0].OwnerID.String())
 }
 
+func TestDeletedAccountIsReportedWithoutAToken(t *testing.T) {
+	user := startServer(t).Register(t, api.RoleForeman)
+
+	deleteAccount(user)
+
+	response := user.Server.NewClient(t).Get("/accounts/" + user.UserID + "/status").RequireStatus(http.StatusOK)
+	require.True(t, apitest.Decode[api.AccountStatus](response).Deleted)
+}
+
 func TestAccountWorksUntilTheFourteenthDay(t *testing.T) {
 	user := startServer(t).Register(t, api.RoleForeman)
 	user.Post("/deletion-requests", nil)

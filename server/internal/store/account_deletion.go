@@ -33,6 +33,7 @@ var accountStatements = []string{
 	"DELETE FROM invitations WHERE email = (SELECT email FROM users WHERE id = ?)",
 	"DELETE FROM sign_in_codes WHERE email = (SELECT email FROM users WHERE id = ?)",
 	"DELETE FROM queued_mails WHERE recipient = (SELECT email FROM users WHERE id = ?)",
+	"INSERT INTO deleted_accounts (id_hash) SELECT sha256(uuid_send(id)) FROM users WHERE id = ?",
 	"DELETE FROM users WHERE id = ?",
 }
 
@@ -69,6 +70,15 @@ func (s *Store) DeleteAccount(ctx context.Context, userID uuid.UUID) (objectKeys
 		return nil, fmt.Errorf("delete account %s: %w", userID, err)
 	}
 	return objectKeys, nil
+}
+
+// IsAccountDeleted is false for an id that the database does not know, so that a restore makes no phone remove records.
+func (s *Store) IsAccountDeleted(ctx context.Context, userID uuid.UUID) (isDeleted bool, err error) {
+	err = s.db.WithContext(ctx).Raw("SELECT EXISTS (SELECT FROM deleted_accounts WHERE id_hash = sha256(uuid_send(?)))", userID).Row().Scan(&isDeleted)
+	if err != nil {
+		return false, fmt.Errorf("look up deleted account: %w", err)
+	}
+	return isDeleted, nil
 }
 
 func (tx *Transaction) visitAffectedSites(userID uuid.UUID, visit func(*SiteTransaction) error) error {
