@@ -21,6 +21,16 @@ test('accessibility: sign-in and registration', async ({ api, openPhone, t }) =>
   await page.getByRole('button', { name: t('auth.register.submit') }).click();
   await expect(page.getByText(t('auth.validation.roleRequired'))).toBeVisible();
   await captureScreen(page, 'auth-register-invalid');
+
+  await page.getByRole('textbox', { name: t('auth.fields.email') }).fill(api.createEmail());
+  await page.getByRole('textbox', { name: t('auth.fields.password') }).fill('ten-characters');
+  await page.getByRole('textbox', { name: t('auth.fields.name') }).fill('Sabine Roth');
+  await page.getByRole('textbox', { name: t('auth.fields.company') }).fill('Malerbetrieb Roth');
+  await page.getByRole('radio', { name: t('terms.role.foreman') }).click();
+  await phone.goOffline();
+  await page.getByRole('button', { name: t('auth.register.submit') }).click();
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await captureScreen(page, 'auth-register-offline');
 });
 
 test('accessibility: expired session with a pending link', async ({ api, openPhone, t }) => {
