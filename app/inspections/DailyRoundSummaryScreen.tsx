@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { RoundSummaryRow } from '@/components/inspections/RoundSummaryRow';
 import { DetailHeader } from '@/components/navigation/DetailHeader';
@@ -7,16 +7,19 @@ import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footer } from '@/components/ui/Footer';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { ListGroupItem } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { summarizeRound } from '@/domain/dailyRound';
+import { useContentStyle } from '@/hooks/useContentStyle';
 import { useSite } from '@/hooks/useSnapshot';
 import type { ScreenProps } from '@/types/navigation';
 
 const ILLUSTRATIONS = { unusable: 'error', skipped: 'scaffold', complete: 'allDone' } as const;
+const INITIAL_ROW_COUNT = 6;
 
 export function DailyRoundSummaryScreen({ route, navigation }: ScreenProps<'DailyRoundSummary'>) {
   const { t } = useTranslation();
+  const contentStyle = useContentStyle();
   const siteOverview = useSite(route.params.siteId);
   if (!siteOverview) return <UnavailableScreen />;
 
@@ -25,33 +28,47 @@ export function DailyRoundSummaryScreen({ route, navigation }: ScreenProps<'Dail
     siteOverview.scaffolds,
   );
   const [firstSkippedId] = skippedIds;
-  return (
-    <Screen
-      header={<DetailHeader title={t('inspections.round.title')} subtitle={siteOverview.site.name} />}
-      footer={<Footer primary={<Button label={t('common.done')} onPress={() => navigation.goBack()} />} />}
-    >
-      {/* Keeps the empty state from growing and pushing the list to the bottom. */}
-      <View>
-        <EmptyState
-          illustration={ILLUSTRATIONS[outcome]}
-          title={t(`inspections.round.outcome.${outcome}`, { count: outcomeCount })}
-          message={t('inspections.round.checkedCount', { value: checkedCount, total: scaffolds.length })}
-        />
-      </View>
-      <ListGroup>
-        {scaffolds.map((overview) => (
-          <RoundSummaryRow key={overview.scaffold.id} overview={overview} />
-        ))}
-      </ListGroup>
-      {firstSkippedId && (
+  const doneProps = { label: t('common.done'), onPress: () => navigation.goBack() };
+  const footer = firstSkippedId ? (
+    <Footer
+      secondary={<Button variant="neutral" {...doneProps} />}
+      primary={
         <Button
-          variant="outline"
           label={t('inspections.round.checkSkipped')}
           onPress={() =>
             navigation.replace('DailyCheck', { scaffoldId: firstSkippedId, roundScaffoldIds: skippedIds })
           }
         />
-      )}
+      }
+    />
+  ) : (
+    <Footer primary={<Button {...doneProps} />} />
+  );
+
+  return (
+    <Screen
+      header={<DetailHeader title={t('inspections.round.title')} subtitle={siteOverview.site.name} />}
+      footer={footer}
+      isScrollable={false}
+    >
+      <FlatList
+        data={scaffolds}
+        keyExtractor={({ scaffold }) => scaffold.id}
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === scaffolds.length - 1}>
+            <RoundSummaryRow overview={item} />
+          </ListGroupItem>
+        )}
+        ListHeaderComponent={
+          <EmptyState
+            illustration={ILLUSTRATIONS[outcome]}
+            title={t(`inspections.round.outcome.${outcome}`, { count: outcomeCount })}
+            message={t('inspections.round.checkedCount', { value: checkedCount, total: scaffolds.length })}
+          />
+        }
+        initialNumToRender={INITIAL_ROW_COUNT}
+        contentContainerStyle={contentStyle}
+      />
     </Screen>
   );
 }
