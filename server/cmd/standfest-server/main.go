@@ -24,7 +24,7 @@ const passwordCost = 12
 
 const usage = `usage:
   standfest-server                 serve the API
-  standfest-server after-restore   start a new sync epoch and revoke all sessions`
+  standfest-server after-restore   start a new sync epoch, revoke all sessions and postpone account deletions`
 
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {
@@ -94,6 +94,6 @@ func resetAfterRestore(ctx context.Context) error {
 	if err := errors.Join(database.ResetAfterRestore(ctx), database.Close()); err != nil {
 		return err
 	}
-	fmt.Println("started a new sync epoch and revoked all sessions")
+	fmt.Println("started a new sync epoch, revoked all sessions and postponed account deletions")
 	return nil
 }

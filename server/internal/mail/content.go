@@ -24,6 +24,7 @@ const (
 	KindBlock                  Kind = "block"
 	KindDeletionWarning        Kind = "deletion_warning"
 	KindDeletionCancelled      Kind = "deletion_cancelled"
+	KindDeletionRestored       Kind = "deletion_restored"
 	KindBlockSummary           Kind = "block_summary"
 	KindDeletionWarningSummary Kind = "deletion_warning_summary"
 )

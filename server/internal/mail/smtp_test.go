@@ -126,7 +126,10 @@ func TestSiteNameStaysTextInTheSubject(t *testing.T) {
 }
 
 func TestEveryKindIsWordedInBothLanguages(t *testing.T) {
-	for _, kind := range []mail.Kind{mail.KindSignIn, mail.KindInvitation, mail.KindAddedToSite, mail.KindBlock, mail.KindDeletionWarning} {
+	for _, kind := range []mail.Kind{
+		mail.KindSignIn, mail.KindInvitation, mail.KindAddedToSite, mail.KindBlock, mail.KindDeletionWarning,
+		mail.KindDeletionCancelled, mail.KindDeletionRestored, mail.KindBlockSummary, mail.KindDeletionWarningSummary,
+	} {
 		content := mail.Content{Kind: kind, Code: "7K2M9QX4T01Z"}
 		german, err := content.Compose(testMessage.Recipient, api.LanguageDe, "")
 		require.NoError(t, err)
