@@ -23,17 +23,13 @@ import { useProfile } from '@/hooks/useSnapshot';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const {
-    email_verified: isEmailVerified,
-    has_password: hasPassword,
-    deletion_request: deletionRequest,
-  } = useProfile();
+  const { has_password: hasPassword, deletion_request: deletionRequest } = useProfile();
 
   return (
     <Screen header={<TabHeader />}>
       <PageTitle title={t('common.tabs.settings')} />
       <ProfileCard onPress={() => navigation.navigate('ProfileEditor')} />
-      {!isEmailVerified && <UnverifiedEmailCard onCodeSent={() => navigation.navigate('VerifyEmail')} />}
+      <UnverifiedEmailCard />
       <NotificationSettings />
 
       <SectionHeader title={t('settings.sections.app')} />

@@ -71,6 +71,17 @@ describe('invitations', () => {
   });
 });
 
+test('lets an owner with an unverified address confirm it', async () => {
+  const { server } = await openTeam('owner');
+
+  await pressControl('Confirm address');
+  await fillFields({ 'Code from the mail': await server.readMailedCode(testLogins.site_manager.email) });
+  await pressControl('Confirm');
+
+  await screen.findByRole('heading', { name: 'Members · 2' });
+  await waitFor(() => expect(screen.queryByText('You get no e-mail about blocks')).toBeNull());
+});
+
 test('changes a role', async () => {
   await openTeam('owner');
 

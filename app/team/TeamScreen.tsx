@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DetailHeader } from '@/components/navigation/DetailHeader';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
+import { UnverifiedEmailCard } from '@/components/settings/UnverifiedEmailCard';
 import { OnlineOnlyNotice } from '@/components/sync/OnlineOnlyNotice';
 import { LeaveSiteRow } from '@/components/team/LeaveSiteRow';
 import { MemberRow } from '@/components/team/MemberRow';
@@ -52,6 +53,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>) {
       footer={canInvite && !site.archived && <Footer primary={inviteButton} />}
     >
       <OnlineOnlyNotice message={t('team.offline')} />
+      <UnverifiedEmailCard />
       <SectionHeader title={t('team.members')} count={site.members.length} />
       <ListGroup>
         {sortMembers(site).map((member) => (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -9,11 +10,20 @@ import { requestSignInCode } from '@/services/authService';
 
 import { ExplanationItem } from './ExplanationItem';
 
-export function UnverifiedEmailCard({ onCodeSent }: { onCodeSent: () => void }) {
+/** Renders nothing once the address is verified. */
+export function UnverifiedEmailCard() {
   const { t } = useTranslation();
   const services = useServices();
-  const { email } = useProfile();
+  const navigation = useNavigation();
+  const { email, email_verified: isEmailVerified } = useProfile();
   const showError = useErrorAlert();
+  if (isEmailVerified) return null;
+
+  async function requestCode(): Promise<void> {
+    await requestSignInCode(services, email);
+    navigation.navigate('VerifyEmail');
+  }
+
   return (
     <Card>
       <ExplanationItem
@@ -24,7 +34,8 @@ export function UnverifiedEmailCard({ onCodeSent }: { onCodeSent: () => void }) 
       />
       <Button
         label={t('settings.verifyEmail.open')}
-        onPress={() => requestSignInCode(services, email).then(onCodeSent, showError)}
+        variant="outline"
+        onPress={() => requestCode().catch(showError)}
       />
     </Card>
   );
