@@ -6,6 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { DraftPhoto } from '@/domain/defectForm';
 import { runWithStoredRoutes } from '@/services/interruptedPickService';
 import { importPhoto } from '@/services/photoService';
+import { logError } from '@/utils/logError';
 
 import { useErrorAlert } from './useErrorMessage';
 
@@ -35,8 +36,10 @@ export function usePhotoPicker({ kind, isRestored = false, onAdd }: PhotoPickerO
 
   // One at a time, since each decoded photo takes tens of megabytes.
   async function addPhotos(uris: string[]): Promise<void> {
-    for (const uri of uris)
+    for (const uri of uris) {
       onAdd({ source: await importPhoto(account, imageEncoder, uri, kind), markup: null });
+      await photoPicker.removePickedFile(uri).catch(logError);
+    }
   }
 
   function trackPick(pick: Promise<void>): Promise<void> {

@@ -91,6 +91,15 @@ test('says that the disk is full when a photo cannot be stored, and keeps the fo
   expect(screen.getByDisplayValue('Tie torn out')).toBeOnTheScreen();
 });
 
+test("removes the picker's file once the photo is stored", async () => {
+  const removePickedFile = jest.spyOn(phone.services.photoPicker, 'removePickedFile');
+
+  await pressControl('Camera');
+
+  await screen.findByLabelText('Remove photo 1');
+  expect(removePickedFile).toHaveBeenCalledWith(TEST_PHOTO_URI);
+});
+
 test('reopens with its input and the photo when the app was killed in the camera', async () => {
   await describeDefect('Tie torn out', 'Blocks use');
   await new Promise<void>((resolveCameraOpen) => {

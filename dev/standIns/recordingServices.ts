@@ -65,6 +65,8 @@ export function createRecordingServices({
       takePhoto: () => pickPhotos(settings.cameraPermission, 1),
       pickFromGallery: (maxCount) => pickPhotos(settings.galleryPermission, maxCount),
       getInterruptedPick: async () => settings.interruptedPickUris.splice(0),
+      // A picked data URI has no file.
+      removePickedFile: async () => {},
     },
     location: {
       async requestPosition() {

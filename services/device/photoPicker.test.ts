@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { photoPicker } from './photoPicker';
@@ -72,4 +73,13 @@ test('restores nothing after a normal start', async () => {
   library.getPendingResultAsync.mockResolvedValue(null);
 
   expect(await photoPicker.getInterruptedPick()).toEqual([]);
+});
+
+test('removes a picked file from the cache', async () => {
+  const pickedFile = new File(Paths.cache, 'picked.heic');
+  pickedFile.write('image');
+
+  await photoPicker.removePickedFile(pickedFile.uri);
+
+  expect(pickedFile.exists).toBe(false);
 });

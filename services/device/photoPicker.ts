@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import type { PhotoPicker, PhotoPickResult } from './types';
@@ -38,4 +39,5 @@ export const photoPicker: PhotoPicker = {
     if ('code' in result) throw new Error(`restore interrupted pick: ${result.code}: ${result.message}`);
     return result.assets?.map((asset) => asset.uri) ?? [];
   },
+  removePickedFile: async (uri) => new File(uri).delete(),
 };

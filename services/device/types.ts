@@ -64,6 +64,8 @@ export interface PhotoPicker {
   pickFromGallery(maxCount: number): Promise<PhotoPickResult>;
   /** Resolves to the URIs of a pick during which Android killed the app. */
   getInterruptedPick(): Promise<string[]>;
+  /** A picked URI names a copy in the app's cache, with its EXIF data, and never the gallery's original. */
+  removePickedFile(uri: string): Promise<void>;
 }
 
 export interface ImageEncoder {
