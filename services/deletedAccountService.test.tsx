@@ -2,7 +2,7 @@ import { createTestDevice, type TestDevice } from '@/dev/testing/renderApp';
 import { replyWith } from '@/dev/testing/testPhone';
 import { createTestServer, registerUser } from '@/dev/testing/testServer';
 
-import { cleanUpIfDeleted } from './deletedAccountService';
+import { cleanUpDeletedAccount } from './deletedAccountService';
 import { getCachedPhotoPath, getOwnPhotoPath } from './photoPaths';
 import { signOut, startSession } from './sessionService';
 
@@ -29,7 +29,7 @@ test("removes the account's own and downloaded photos", async () => {
   const paths = [getOwnPhotoPath(account, 'own', 'full'), getCachedPhotoPath(account, 'other', 'thumbnail')];
   for (const path of paths) await services.files.writeBytes(path, PHOTO_BYTES);
 
-  await cleanUpIfDeleted(services, account.id);
+  await cleanUpDeletedAccount(services, account.id);
 
   expect(await Promise.all(paths.map(services.files.getUri))).toEqual([null, null]);
 });
@@ -38,7 +38,7 @@ test('removes exported PDFs', async () => {
   const { services, account } = await createPhoneOfDeletedAccount();
   await services.printer.printToPdf('<p>Record</p>', 'record.pdf');
 
-  await cleanUpIfDeleted(services, account.id);
+  await cleanUpDeletedAccount(services, account.id);
 
   expect(services.device.getRecords().printedDocuments).toEqual([]);
 });
@@ -47,7 +47,7 @@ test('cancels scheduled reminders', async () => {
   const phone = await createPhoneOfDeletedAccount();
   await scheduleReminder(phone);
 
-  await cleanUpIfDeleted(phone.services, phone.account.id);
+  await cleanUpDeletedAccount(phone.services, phone.account.id);
 
   expect(await phone.services.notifier.listScheduledIds()).toEqual([]);
 });
@@ -60,7 +60,7 @@ test('keeps the reminders and photos of the account that is signed in', async ()
   await services.files.writeBytes(photoPath, PHOTO_BYTES);
   await scheduleReminder(phone);
 
-  await cleanUpIfDeleted(services, phone.account.id);
+  await cleanUpDeletedAccount(services, phone.account.id);
 
   expect(await services.notifier.listScheduledIds()).toHaveLength(1);
   expect(await services.files.getUri(photoPath)).not.toBeNull();
@@ -70,7 +70,7 @@ test('keeps the database when the removal is interrupted, so that the next check
   const { services, account } = await createPhoneOfDeletedAccount();
   jest.spyOn(services.files, 'removeDirectory').mockRejectedValueOnce(new Error('interrupted'));
 
-  await expect(cleanUpIfDeleted(services, account.id)).rejects.toThrow('interrupted');
+  await expect(cleanUpDeletedAccount(services, account.id)).rejects.toThrow('interrupted');
 
   expect(await services.databases.listNames()).toHaveLength(1);
 });
@@ -78,7 +78,7 @@ test('keeps the database when the removal is interrupted, so that the next check
 test('keeps an account whose session has only ended', async () => {
   const { services, account } = await createSignedOutPhone();
 
-  await cleanUpIfDeleted(services, account.id);
+  await cleanUpDeletedAccount(services, account.id);
 
   expect(await services.databases.listNames()).toHaveLength(1);
 });
@@ -87,7 +87,7 @@ test('keeps an account that a restored server does not know', async () => {
   const { services, account } = await createSignedOutPhone();
   services.server = createTestServer();
 
-  await cleanUpIfDeleted(services, account.id);
+  await cleanUpDeletedAccount(services, account.id);
 
   expect(await services.databases.listNames()).toHaveLength(1);
 });
@@ -97,7 +97,7 @@ test('keeps an account when a captive portal answers', async () => {
   const answerAsPortal = replyWith(200, '<html>Log in</html>');
   services.server = { ...services.server, httpAdapter: (request) => answerAsPortal(request, jest.fn()) };
 
-  await cleanUpIfDeleted(services, account.id);
+  await cleanUpDeletedAccount(services, account.id);
 
   expect(await services.databases.listNames()).toHaveLength(1);
 });

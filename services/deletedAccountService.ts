@@ -19,6 +19,11 @@ export interface DeletedAccount {
   isRemoved: boolean;
 }
 
+type DeletionStatus = 'deleted' | 'not_deleted' | 'unreachable';
+
+type CleanupResult =
+  { status: 'deleted'; account: DeletedAccount } | { status: 'not_deleted' | 'unreachable' };
+
 export async function listSignedOutAccountIds(services: CoreServices): Promise<string[]> {
   const accountIds = await listStoredAccountIds(services.databases);
   const signedInAccount = await restoreSession(services);
@@ -26,15 +31,15 @@ export async function listSignedOutAccountIds(services: CoreServices): Promise<s
 }
 
 /** Only the server's explicit answer counts. A 401 does not: expiry, revocation and a restore cause one too. */
-async function isReportedDeleted(services: CoreServices, accountId: string): Promise<boolean> {
+async function fetchDeletionStatus(services: CoreServices, accountId: string): Promise<DeletionStatus> {
   try {
     const { data } = await createApiClient(services).get<Schemas['AccountStatus']>(
       `/accounts/${accountId}/status`,
     );
-    return data.deleted === true;
+    return data.deleted === true ? 'deleted' : 'not_deleted';
   } catch (error) {
     // Being offline is normal, and the next check asks again.
-    if (error instanceof ApiError && error.code === 'network') return false;
+    if (error instanceof ApiError && error.code === 'network') return 'unreachable';
     throw error;
   }
 }
@@ -63,13 +68,14 @@ export async function removeAccountData(services: DeviceServices, id: string): P
 }
 
 /**
- * Resolves to null unless the server reports the signed-out account `id` as deleted. Its data is then removed, except
- * when it has unsent items or drafts, which need the user's confirmation.
+ * Removes the data of the signed-out account `id` when the server reports it as deleted, except when it has unsent
+ * items or drafts, which need the user's confirmation.
  */
-export async function cleanUpIfDeleted(services: DeviceServices, id: string): Promise<DeletedAccount | null> {
-  if (!(await isReportedDeleted(services, id))) return null;
+export async function cleanUpDeletedAccount(services: DeviceServices, id: string): Promise<CleanupResult> {
+  const status = await fetchDeletionStatus(services, id);
+  if (status !== 'deleted') return { status };
   const { email, unsentItems, hasDrafts } = await readUnsentWork(services, id);
   const hasUnsentWork = unsentItems.length > 0 || hasDrafts;
   if (!hasUnsentWork) await removeAccountData(services, id);
-  return { id, email, unsentItems, isRemoved: !hasUnsentWork };
+  return { status, account: { id, email, unsentItems, isRemoved: !hasUnsentWork } };
 }

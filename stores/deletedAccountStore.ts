@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import {
-  cleanUpIfDeleted,
+  cleanUpDeletedAccount,
   type DeletedAccount,
   listSignedOutAccountIds,
   removeAccountData,
@@ -24,6 +24,12 @@ function storeAccount(account: DeletedAccount): void {
   }));
 }
 
+function removeStoredAccount(id: string): void {
+  useDeletedAccountStore.setState(({ accountsById }) => ({
+    accountsById: Object.fromEntries(Object.entries(accountsById).filter(([storedId]) => storedId !== id)),
+  }));
+}
+
 export function resetDeletedAccounts(): void {
   useDeletedAccountStore.setState({ accountsById: {} });
 }
@@ -32,8 +38,10 @@ export function resetDeletedAccounts(): void {
 export function checkForDeletedAccounts(services: DeviceServices): Promise<void> {
   return enqueueTask(async () => {
     for (const id of await listSignedOutAccountIds(services)) {
-      const account = await cleanUpIfDeleted(services, id).catch(logError);
-      if (account) storeAccount(account);
+      const result = await cleanUpDeletedAccount(services, id).catch(logError);
+      if (result?.status === 'deleted') storeAccount(result.account);
+      // A restore can bring a deleted account back, and its unsent records can then be sent.
+      if (result?.status === 'not_deleted') removeStoredAccount(id);
     }
   });
 }

@@ -5,10 +5,11 @@ import { testLogins } from '@/dev/sampleData/testLogins';
 import { addScaffold } from '@/dev/testing/accountActions';
 import { pressButtons, pressControl } from '@/dev/testing/formActions';
 import { createTestDevice, renderApp, type TestDevice } from '@/dev/testing/renderApp';
-import { registerUser } from '@/dev/testing/testServer';
+import { createTestServer, registerUser } from '@/dev/testing/testServer';
 import { saveDraft } from '@/services/draftService';
 import { signOut, startSession } from '@/services/sessionService';
 import { runSyncNow } from '@/services/sync/syncLoop';
+import { checkForDeletedAccounts } from '@/stores/deletedAccountStore';
 
 const { email } = testLogins.qualified_person;
 const REMOVED_MESSAGE = /are removed from this phone/;
@@ -90,6 +91,24 @@ test('removes unsent records when the user confirms', async () => {
 
   await screen.findByText(REMOVED_MESSAGE);
   expect(await services.databases.listNames()).toEqual([]);
+});
+
+test('stops offering the removal when a restored server no longer reports the deletion', async () => {
+  const { services } = await startWithUnsentRecords();
+  services.server = createTestServer();
+
+  await act(() => checkForDeletedAccounts(services));
+
+  expect(screen.queryByText('Remove from this phone')).toBeNull();
+});
+
+test('keeps offering the removal while offline', async () => {
+  const { services } = await startWithUnsentRecords();
+  act(() => services.device.setOnline(false));
+
+  await act(() => checkForDeletedAccounts(services));
+
+  expect(screen.getByText('Remove from this phone')).toBeOnTheScreen();
 });
 
 test('shares unsent records as text', async () => {
