@@ -22,15 +22,19 @@ async function openMarkup(): Promise<void> {
   });
 }
 
-async function drawOnPhoto(): Promise<void> {
-  await pressControl('Camera');
-  await openMarkup();
+function drawStroke(): void {
   const surface = screen.getByLabelText('Drawing area');
   fireEvent(surface, 'responderGrant', {
     nativeEvent: { locationX: 10, locationY: 10, pageX: 10, pageY: 110 },
   });
   fireEvent(surface, 'responderMove', { nativeEvent: { pageX: 200, pageY: 300 } });
   fireEvent(surface, 'responderRelease');
+}
+
+async function drawOnPhoto(): Promise<void> {
+  await pressControl('Camera');
+  await openMarkup();
+  drawStroke();
 }
 
 test('asks for a description and a colour', async () => {
@@ -166,4 +170,18 @@ test('does not bring discarded markup back', async () => {
   await openMarkup();
 
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+test('closes without a question when the draft equals the confirmed markup', async () => {
+  await drawOnPhoto();
+  await pressControl('Use photo');
+  await openMarkup();
+  drawStroke();
+  await pressControl('Undo');
+  await pressControl('Close');
+  await openMarkup();
+
+  await pressControl('Close');
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import { useDraftWriter } from '@/hooks/useDraftWriter';
 import { useErrorAlert } from '@/hooks/useErrorMessage';
 import { importPhoto } from '@/services/photoService';
 import type { ScreenProps } from '@/types/navigation';
+import { hasEqualJson } from '@/utils/structuralEquality';
 
 import { MarkupCanvas } from './MarkupCanvas';
 import { type Brush, MarkupToolbar } from './MarkupToolbar';
@@ -33,7 +34,7 @@ export function MarkupEditor({ uri, photoSize, storedDraft }: MarkupEditorProps)
   const [confirmedShapes] = useState(photo.markup?.shapes ?? []);
   const [shapes, setShapes] = useState(storedDraft ?? confirmedShapes);
   const [brush, setBrush] = useState<Brush>({ tool: 'pen', color: 'red' });
-  const hasChanges = shapes.at(-1) !== confirmedShapes.at(-1);
+  const hasChanges = !hasEqualJson(shapes, confirmedShapes);
   const { allowLeave } = useDiscardGuard(hasChanges, { onDiscard: writer.discard });
 
   function updateShapes(nextShapes: Shape[]): void {
