@@ -5,7 +5,7 @@ export const report: typeof english = {
     title: 'PDF exportieren',
     presets: {
       last30Days: '30 Tage',
-      thisWeek: 'Diese Woche',
+      thisWeek: 'Diese KW',
       lastMonth: 'Vormonat',
       all: 'Alles',
     },
