@@ -28,6 +28,8 @@ export const STATUS_APPEARANCE: Record<DisplayStatus, Appearance> = {
   loading: { tone: 'grey', icon: 'cloud-download-outline' },
 };
 
+export const MISSING_SITE_APPEARANCE: Appearance = { tone: 'grey', icon: 'help' };
+
 export const DEFECT_APPEARANCE: Record<DefectColor, Appearance> = {
   green: { tone: 'green', icon: 'information' },
   yellow: TRAFFIC_LIGHT_APPEARANCE.yellow,

@@ -39,7 +39,7 @@ export function useSite(siteId: string | undefined): SiteOverview | null {
 }
 
 /** True for a site that a server restored from a backup no longer gives this account. */
-export function useIsSiteMissing({ isDownloaded }: SiteOverview): boolean {
+export function useIsSiteMissing(isDownloaded: boolean): boolean {
   return useSnapshot((snapshot) => !isDownloaded && snapshot.isPullComplete);
 }
 

@@ -19,7 +19,7 @@ import { DUE_PERIODS, groupDueItems } from '@/domain/dueSections';
 import type { SiteOverview } from '@/domain/overview';
 import { useContentStyle } from '@/hooks/useContentStyle';
 import { useDeferredWhileCovered } from '@/hooks/useDeferredWhileCovered';
-import { useSites, useToday } from '@/hooks/useSnapshot';
+import { useIsSiteMissing, useSites, useToday } from '@/hooks/useSnapshot';
 import { useRefresh } from '@/hooks/useSyncStatus';
 import { useNotificationStore } from '@/stores/notificationStore';
 
@@ -33,6 +33,8 @@ const DuePage = memo(function DuePage({ sites }: { sites: SiteOverview[] }) {
   const { isRefreshing, onRefresh } = useRefresh();
   const isPermissionDenied = useNotificationStore((state) => state.permission === 'denied');
   const today = useToday();
+  const isDownloaded = sites.every((site) => site.isDownloaded);
+  const isSiteMissing = useIsSiteMissing(isDownloaded);
   const itemsByPeriod = useMemo(() => groupDueItems(sites, today), [sites, today]);
   const sections = DUE_PERIODS.map((key) => ({ key, data: itemsByPeriod[key] })).filter(
     ({ data }) => data.length > 0,
@@ -55,8 +57,11 @@ const DuePage = memo(function DuePage({ sites }: { sites: SiteOverview[] }) {
             <SyncNotices />
             {isPermissionDenied && <PermissionNotice permission="notifications" />}
             <ReminderRequestNotice />
-            {hasItems && sites.some((site) => !site.isDownloaded) && (
-              <Notice icon="cloud-download-outline" message={t('due.incomplete.notice')} />
+            {hasItems && !isDownloaded && (
+              <Notice
+                icon={isSiteMissing ? 'warning-outline' : 'cloud-download-outline'}
+                message={t(isSiteMissing ? 'due.missingSite.message' : 'due.incomplete.notice')}
+              />
             )}
             {hasItems && <DueCounts itemsByPeriod={itemsByPeriod} />}
           </View>

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { DailyCheckCard } from '@/components/calendar/DailyCheckCard';
 import { UnavailableScreen } from '@/components/navigation/UnavailableScreen';
 import { HistoryList } from '@/components/scaffolds/HistoryList';
+import { MissingScaffoldPage } from '@/components/scaffolds/MissingScaffoldPage';
 import { NextStepsCard } from '@/components/scaffolds/NextStepsCard';
 import { OpenDefectsSection } from '@/components/scaffolds/OpenDefectsSection';
 import { ScaffoldDataRow } from '@/components/scaffolds/ScaffoldDataRow';
@@ -13,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import type { ScaffoldOverview, SiteOverview } from '@/domain/overview';
 import { isStanding } from '@/domain/siteSummary';
 import { useDeferredWhileCovered } from '@/hooks/useDeferredWhileCovered';
-import { useScaffold } from '@/hooks/useSnapshot';
+import { useIsSiteMissing, useScaffold } from '@/hooks/useSnapshot';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
@@ -26,6 +27,9 @@ export function ScaffoldDetailScreen({ route }: ScreenProps<'ScaffoldDetail'>) {
 type ScaffoldPageProps = Pick<SiteOverview, 'site' | 'isDownloaded'> & { overview: ScaffoldOverview };
 
 const ScaffoldPage = memo(function ScaffoldPage({ overview, site, isDownloaded }: ScaffoldPageProps) {
+  const isSiteMissing = useIsSiteMissing(isDownloaded);
+  if (isSiteMissing) return <MissingScaffoldPage overview={overview} site={site} />;
+
   const isReadOnly = site.archived || !isStanding(overview);
   const isUsable = overview.status === 'released';
   // On a scaffold that must not be used, the defects matter more than the checks and come first.

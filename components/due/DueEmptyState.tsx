@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useAccount } from '@/contexts/AccountContext';
-import { useHasSynced, useSites } from '@/hooks/useSnapshot';
+import { useHasSynced, useIsSiteMissing, useSites } from '@/hooks/useSnapshot';
 import { useHasSyncError } from '@/hooks/useSyncStatus';
 import { runSyncNow } from '@/services/sync/syncLoop';
 
@@ -12,11 +12,21 @@ import { runSyncNow } from '@/services/sync/syncLoop';
 export function DueEmptyState() {
   const { t } = useTranslation();
   const account = useAccount();
-  const sites = useSites();
+  const isDownloaded = useSites().every((site) => site.isDownloaded);
+  const isSiteMissing = useIsSiteMissing(isDownloaded);
   const hasSynced = useHasSynced();
   const hasSyncError = useHasSyncError();
 
-  if (!hasSynced || sites.some((site) => !site.isDownloaded)) {
+  if (isSiteMissing) {
+    return (
+      <EmptyState
+        illustration="error"
+        title={t('due.missingSite.title')}
+        message={t('due.missingSite.message')}
+      />
+    );
+  }
+  if (!hasSynced || !isDownloaded) {
     if (!hasSyncError) return <LoadingState />;
     return (
       <EmptyState

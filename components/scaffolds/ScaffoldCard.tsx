@@ -11,12 +11,14 @@ import { Text } from '@/components/ui/Text';
 import {
   DEFECT_APPEARANCE,
   EVENT_APPEARANCE,
+  MISSING_SITE_APPEARANCE,
   STATUS_APPEARANCE,
   UNSENT_APPEARANCE,
 } from '@/constants/statusAppearance';
 import { spacing } from '@/constants/theme';
 import type { ScaffoldOverview } from '@/domain/overview';
 import { isStanding } from '@/domain/siteSummary';
+import { useIsSiteMissing } from '@/hooks/useSnapshot';
 import { formatDate } from '@/utils/formatDate';
 import { formatScaffoldPlacement, formatStatus } from '@/utils/formatScaffold';
 import { joinDetails } from '@/utils/formatText';
@@ -62,7 +64,8 @@ export const ScaffoldCard = memo(function ScaffoldCard({ overview, siteName }: S
   const navigation = useNavigation();
   const { scaffold, status } = overview;
   const subtitle = joinDetails(siteName, formatScaffoldPlacement(t, scaffold));
-  const statusText = formatStatus(t, status);
+  const isSiteMissing = useIsSiteMissing(status !== 'loading');
+  const statusText = isSiteMissing ? t('sites.missing.status') : formatStatus(t, status);
   const validity = formatValidity(t, overview);
   const pills = listDetailPills(t, overview);
 
@@ -80,7 +83,7 @@ export const ScaffoldCard = memo(function ScaffoldCard({ overview, siteName }: S
     >
       <CardTitleRow title={scaffold.label} subtitle={subtitle} />
       <View style={[styles.row, styles.status]}>
-        <Pill label={statusText} {...STATUS_APPEARANCE[status]} />
+        <Pill label={statusText} {...(isSiteMissing ? MISSING_SITE_APPEARANCE : STATUS_APPEARANCE[status])} />
         {validity && (
           <Text variant="small" color="textSecondary">
             {validity}

@@ -19,7 +19,7 @@ export function StatusBanner({ overview }: { overview: ScaffoldOverview }) {
   const { tones } = useTheme();
   const styles = useStyles();
   const snapshot = useSnapshot((current) => current);
-  const { tone, icon, title, detail } = buildHeadline(t, overview, snapshot.today);
+  const { tone, icon, title, detail } = buildHeadline(t, overview, snapshot);
   const isUsable = tone === 'green';
   const detailText = (
     <Text variant="small" color="white">

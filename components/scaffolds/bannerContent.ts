@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { EVENT_APPEARANCE } from '@/constants/statusAppearance';
+import { EVENT_APPEARANCE, MISSING_SITE_APPEARANCE } from '@/constants/statusAppearance';
 import type { Tone } from '@/constants/theme';
 import type { ScaffoldOverview } from '@/domain/overview';
 import { findStopReason, isSyncStale, listSyncNotes, type StopReason } from '@/domain/statusExplanation';
@@ -37,7 +37,11 @@ function formatStopReason(t: TFunction, reason: StopReason, today: CalendarDate)
   }
 }
 
-export function buildHeadline(t: TFunction, overview: ScaffoldOverview, today: CalendarDate): BannerHeadline {
+export function buildHeadline(
+  t: TFunction,
+  overview: ScaffoldOverview,
+  { today, isPullComplete }: Snapshot,
+): BannerHeadline {
   const { scaffold, status, validUntil, decidingInspection } = overview;
   if (status === 'released' && validUntil && decidingInspection) {
     const inspector = t('scaffolds.banner.inspector', { name: decidingInspection.inspector_name });
@@ -57,6 +61,13 @@ export function buildHeadline(t: TFunction, overview: ScaffoldOverview, today: C
   if (scaffold.dismantled_on) {
     const detail = t('scaffolds.banner.dismantled', { date: formatDate(scaffold.dismantled_on) });
     return { tone: 'grey', icon: 'remove', title: t('terms.status.dismantled'), detail };
+  }
+  if (isPullComplete) {
+    return {
+      ...MISSING_SITE_APPEARANCE,
+      title: t('sites.missing.status'),
+      detail: t('sites.missing.banner'),
+    };
   }
   return {
     tone: 'grey',

@@ -16,7 +16,7 @@ export function IncompleteSiteNotice({ siteOverview }: { siteOverview: SiteOverv
   const navigation = useNavigation();
   const account = useAccount();
   const { runAction } = useAction();
-  const isMissing = useIsSiteMissing(siteOverview);
+  const isMissing = useIsSiteMissing(siteOverview.isDownloaded);
   const { site } = siteOverview;
 
   function handleRemove(): void {

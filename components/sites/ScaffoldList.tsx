@@ -16,6 +16,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import type { SiteOverview } from '@/domain/overview';
 import { filterScaffolds } from '@/domain/siteSearch';
 import { isStanding, sortScaffolds } from '@/domain/siteSummary';
+import { useIsSiteMissing } from '@/hooks/useSnapshot';
 
 const MIN_SEARCHABLE_SCAFFOLD_COUNT = 8;
 
@@ -23,6 +24,7 @@ export function ScaffoldList({ siteOverview }: { siteOverview: SiteOverview }) {
   const { site, isDownloaded, scaffolds } = siteOverview;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isMissing = useIsSiteMissing(isDownloaded);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const sortedScaffolds = useMemo(() => sortScaffolds(scaffolds), [scaffolds]);
@@ -43,12 +45,12 @@ export function ScaffoldList({ siteOverview }: { siteOverview: SiteOverview }) {
         />
       )}
       {!isDownloaded && <IncompleteSiteNotice siteOverview={siteOverview} />}
-      <SiteShortcuts site={site} />
+      {!isMissing && <SiteShortcuts site={site} />}
       {!isEmpty && (
         <PageTitle
           variant="title"
           title={t('sites.detail.scaffolds')}
-          action={!site.archived && <PillButton icon="add-circle" {...addProps} />}
+          action={!site.archived && !isMissing && <PillButton icon="add-circle" {...addProps} />}
         />
       )}
       {scaffolds.length >= MIN_SEARCHABLE_SCAFFOLD_COUNT && (

@@ -8,7 +8,11 @@ import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { STATUS_APPEARANCE, TRAFFIC_LIGHT_APPEARANCE } from '@/constants/statusAppearance';
+import {
+  MISSING_SITE_APPEARANCE,
+  STATUS_APPEARANCE,
+  TRAFFIC_LIGHT_APPEARANCE,
+} from '@/constants/statusAppearance';
 import { radius, spacing } from '@/constants/theme';
 import { countDueItems } from '@/domain/dueItems';
 import type { SiteOverview } from '@/domain/overview';
@@ -31,7 +35,7 @@ export const SiteCard = memo(function SiteCard({ siteOverview }: { siteOverview:
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const isMissing = useIsSiteMissing(siteOverview);
+  const isMissing = useIsSiteMissing(siteOverview.isDownloaded);
   const { site, trafficLight } = siteOverview;
 
   const summary = summarizeSite(siteOverview, today);
@@ -52,7 +56,9 @@ export const SiteCard = memo(function SiteCard({ siteOverview }: { siteOverview:
       <CardTitleRow
         title={site.name}
         subtitle={site.address}
-        leading={<IconDisc {...appearance} variant="solid" size={44} />}
+        leading={
+          <IconDisc {...(isMissing ? MISSING_SITE_APPEARANCE : appearance)} variant="solid" size={44} />
+        }
       />
       {!unmonitoredStatus && <SegmentBar segments={listLightSegments(siteOverview)} />}
       <View style={styles.summary}>

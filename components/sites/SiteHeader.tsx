@@ -8,7 +8,7 @@ import type { SiteOverview } from '@/domain/overview';
 import { isStanding, listScaffoldIdsDueForCheck } from '@/domain/siteSummary';
 import { useAction } from '@/hooks/useAction';
 import { useMarkUnusedToday } from '@/hooks/useMarkUnusedToday';
-import { useSitePermissions } from '@/hooks/useSnapshot';
+import { useIsSiteMissing, useSitePermissions } from '@/hooks/useSnapshot';
 import { editSite } from '@/services/siteService';
 
 export function SiteHeader({ siteOverview }: { siteOverview: SiteOverview }) {
@@ -19,6 +19,7 @@ export function SiteHeader({ siteOverview }: { siteOverview: SiteOverview }) {
   const markUnusedToday = useMarkUnusedToday();
   const { site, isDownloaded, scaffolds } = siteOverview;
   const { canEditSite, canArchive } = useSitePermissions(site);
+  const isMissing = useIsSiteMissing(isDownloaded);
   const dueScaffoldIds = listScaffoldIdsDueForCheck(siteOverview);
   const siteId = site.id;
 
@@ -67,5 +68,7 @@ export function SiteHeader({ siteOverview }: { siteOverview: SiteOverview }) {
     });
   }
 
-  return <MenuHeader title={site.name} subtitle={site.address ?? undefined} actions={actions} />;
+  return (
+    <MenuHeader title={site.name} subtitle={site.address ?? undefined} actions={isMissing ? [] : actions} />
+  );
 }

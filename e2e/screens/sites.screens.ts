@@ -1,4 +1,4 @@
-import { buildScaffoldLink } from '@/domain/appLinks';
+import { buildScaffoldLink, DUE_LINK } from '@/domain/appLinks';
 import { addDays, toCalendarDate } from '@/domain/calendarDate';
 import type { SyncPage } from '@/types/records';
 
@@ -207,6 +207,16 @@ test('accessibility: a site that a restored server lacks', async ({ api, openPho
 
   await expect(page.getByText(t('sites.missing.message'))).toBeVisible();
   await captureScreen(page, 'site-missing');
+  await openCards(page, 'North façade');
+  await expect(getBanner(page)).toContainText(t('sites.missing.banner'));
+  await captureScreen(page, 'scaffold-missing');
+  await phone.openLink(DUE_LINK);
+  await expect(page.getByText(t('due.missingSite.title'))).toBeVisible();
+  await captureScreen(page, 'due-missing-site');
+  await page.getByRole('tab', { name: t('common.tabs.sites') }).click();
+  await expect(getCard(page, SITE_NAME)).toContainText(t('sites.missing.title'));
+  await captureScreen(page, 'sites-missing');
+  await openCards(page, SITE_NAME);
   await pressButton(page, t('sites.missing.remove'));
   await expect(page.getByText(t('sites.missing.removeMessage'))).toBeVisible();
   await captureScreen(page, 'site-missing-dialog');

@@ -14,6 +14,11 @@ export const due: typeof english = {
     title: 'Alles erledigt',
     message: 'Nichts ist überfällig, und in den nächsten 7 Tagen wird nichts fällig.',
   },
+  missingSite: {
+    title: 'Fristen unbekannt',
+    message:
+      'Eine Baustelle ist für Sie nicht mehr auf dem Server. Deshalb fehlen hier Fristen. Mehr dazu unter „Baustellen“.',
+  },
   incomplete: {
     title: 'Fristen noch nicht geladen',
     message: 'Ihre Baustellen sind noch nicht vollständig auf diesem Telefon.',

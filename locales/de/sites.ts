@@ -64,6 +64,8 @@ export const sites: typeof english = {
     title: 'Für Sie nicht mehr auf dem Server',
     message:
       'Der Server wurde aus einer Sicherung wiederhergestellt. Bitten Sie die Person, der die Baustelle gehört, Standfest zu öffnen und Sie erneut einzuladen. Bis dahin wird kein Status angezeigt: Betreten Sie diese Gerüste nicht.',
+    status: 'Kein Status',
+    banner: 'Betreten Sie das Gerüst nicht. Die Baustelle ist für Sie nicht mehr auf dem Server.',
     remove: 'Von diesem Telefon entfernen',
     removeTitle: '„{{site}}“ von diesem Telefon entfernen?',
     removeMessage:

@@ -12,6 +12,11 @@ export const due = {
     title: 'All done',
     message: 'Nothing is overdue, and nothing is due in the next 7 days.',
   },
+  missingSite: {
+    title: 'Deadlines unknown',
+    message:
+      'A site is no longer on the server for you, so its deadlines are missing here. Open it under Sites.',
+  },
   incomplete: {
     title: 'Deadlines not loaded yet',
     message: 'Your sites have not reached this phone in full.',

@@ -60,6 +60,8 @@ export const sites = {
     title: 'No longer on the server for you',
     message:
       'The server was restored from a backup. Ask the site’s owner to open Standfest and invite you again. Until then no status is shown: stay off these scaffolds.',
+    status: 'No status',
+    banner: 'Stay off the scaffold. Its site is no longer on the server for you.',
     remove: 'Remove from this phone',
     removeTitle: 'Remove “{{site}}” from this phone?',
     removeMessage:
