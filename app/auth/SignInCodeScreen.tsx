@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
@@ -7,12 +5,9 @@ import { CodeField } from '@/components/auth/CodeField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/contexts/ServicesContext';
-import { codeFormSchema } from '@/domain/accountForms';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useLinkedCode } from '@/hooks/useLinkedCode';
-import { requestSignInCode, verifySignInCode } from '@/services/authService';
+import { useMailedCodeForm } from '@/hooks/useMailedCodeForm';
+import { verifySignInCode } from '@/services/authService';
 import { getErrorCode } from '@/services/errorCode';
-import { showToast } from '@/stores/feedbackStore';
 import { enterSession } from '@/stores/sessionStore';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -20,10 +15,7 @@ export function SignInCodeScreen({ navigation, route: { params } }: ScreenProps<
   const { t } = useTranslation();
   const services = useServices();
   const { email, isPasswordReset } = params;
-  const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
-  const { submit, isSubmitting, formError, showError } = useFormSubmit(form, signIn, {
-    invalid_code: 'code',
-  });
+  const { control, submit, isSubmitting, formError, resendCode } = useMailedCodeForm(params, signIn);
 
   async function signIn({ code }: { code: string }): Promise<void> {
     try {
@@ -34,17 +26,6 @@ export function SignInCodeScreen({ navigation, route: { params } }: ScreenProps<
     }
   }
 
-  async function resendLink(address: string): Promise<void> {
-    await requestSignInCode(services, address);
-    form.reset();
-    showToast(t('auth.code.resent'));
-  }
-
-  useLinkedCode(params, (code) => {
-    form.setValue('code', code);
-    submit();
-  });
-
   return (
     <AuthLayout
       icon="mail-open-outline"
@@ -54,7 +35,7 @@ export function SignInCodeScreen({ navigation, route: { params } }: ScreenProps<
       notices={isPasswordReset && <Notice icon="lock-open-outline" message={t('auth.code.resetNote')} />}
     >
       <CodeField
-        control={form.control}
+        control={control}
         name="code"
         label={t('auth.code.label')}
         hint={t('auth.code.hint')}
@@ -66,7 +47,7 @@ export function SignInCodeScreen({ navigation, route: { params } }: ScreenProps<
         variant="outline"
         icon="refresh"
         label={t(email ? 'auth.code.resend' : 'auth.code.requestNew')}
-        onPress={() => (email ? resendLink(email).catch(showError) : navigation.popTo('SignIn'))}
+        onPress={() => (email ? resendCode(email) : navigation.popTo('SignIn'))}
       />
     </AuthLayout>
   );

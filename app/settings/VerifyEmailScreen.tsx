@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
@@ -7,11 +5,9 @@ import { CodeField } from '@/components/auth/CodeField';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/contexts/AccountContext';
-import { codeFormSchema } from '@/domain/accountForms';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
-import { useLinkedCode } from '@/hooks/useLinkedCode';
+import { useMailedCodeForm } from '@/hooks/useMailedCodeForm';
 import { useProfile } from '@/hooks/useSnapshot';
-import { requestSignInCode, verifyEmail } from '@/services/authService';
+import { verifyEmail } from '@/services/authService';
 import { showToast } from '@/stores/feedbackStore';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -19,27 +15,13 @@ export function VerifyEmailScreen({ navigation, route: { params } }: ScreenProps
   const { t } = useTranslation();
   const account = useAccount();
   const { email } = useProfile();
-  const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
-  const { submit, isSubmitting, formError, showError } = useFormSubmit(
-    form,
-    async (verification) => {
-      await verifyEmail(account, verification);
-      showToast(t('settings.verifyEmail.done'));
-      if (navigation.isFocused()) navigation.goBack();
-    },
-    { invalid_code: 'code' },
-  );
+  const { control, submit, isSubmitting, formError, resendCode } = useMailedCodeForm(params, confirmAddress);
 
-  async function resendCode(): Promise<void> {
-    await requestSignInCode(account.services, email);
-    form.reset();
-    showToast(t('auth.code.resent'));
+  async function confirmAddress(verification: { code: string }): Promise<void> {
+    await verifyEmail(account, verification);
+    showToast(t('settings.verifyEmail.done'));
+    if (navigation.isFocused()) navigation.goBack();
   }
-
-  useLinkedCode(params, (code) => {
-    form.setValue('code', code);
-    submit();
-  });
 
   return (
     <AuthLayout
@@ -49,7 +31,7 @@ export function VerifyEmailScreen({ navigation, route: { params } }: ScreenProps
       onBack={() => navigation.goBack()}
     >
       <CodeField
-        control={form.control}
+        control={control}
         name="code"
         label={t('settings.verifyEmail.label')}
         hint={t('auth.code.hint')}
@@ -61,7 +43,7 @@ export function VerifyEmailScreen({ navigation, route: { params } }: ScreenProps
         variant="outline"
         icon="refresh"
         label={t('auth.code.resend')}
-        onPress={() => resendCode().catch(showError)}
+        onPress={() => resendCode(email)}
       />
     </AuthLayout>
   );
