@@ -7,6 +7,7 @@ import {
   type ScaffoldDevice,
   setOwnRole,
 } from '@/dev/testing/siteScreens';
+import { readPullState, writePullState } from '@/services/database/pullState';
 import { closeDefect } from '@/services/defectService';
 import { reportEvent } from '@/services/eventService';
 import { editSite } from '@/services/siteService';
@@ -125,9 +126,11 @@ test('a released scaffold on an archived site must not be used', async () => {
 
 test('an incomplete download shows no release', async () => {
   const phone = await createOfflineDevice();
-  await phone.account.database.write((transaction) =>
-    transaction.run("UPDATE site_downloads SET state = 'partial'"),
-  );
+  await phone.account.database.write(async (transaction) => {
+    await transaction.run("UPDATE site_downloads SET state = 'partial'");
+    const pullState = await readPullState(transaction);
+    if (pullState) await writePullState(transaction, { ...pullState, isComplete: false });
+  });
 
   const banner = await openBanner(phone);
 
